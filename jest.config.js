@@ -1,0 +1,35 @@
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'expo',
+  'kdbush',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/plugins'],
+    testRegex: '\\.test\\.tsx?$',
+    testMatch: null,
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first render of a test file also transpiles React Native's lazily required modules.
+  testTimeout: 60_000,
+};

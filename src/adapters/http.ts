@@ -1,0 +1,6 @@
+import axios, { type AxiosAdapter } from 'axios';
+
+/** The transport under the axios client. */
+export type HttpAdapter = { send: AxiosAdapter };
+
+export const nativeHttpAdapter: HttpAdapter = { send: axios.getAdapter('xhr') };

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Adapters } from '../adapters/adapters';
+
+const preferencesSchema = z.object({
+  language: z.enum(['system', 'ko', 'en']).catch('system'),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export type PreferencesState = Preferences & {
+  isRestored: boolean;
+  restore(): Promise<void>;
+  updatePreferences(changes: Partial<Preferences>): void;
+};
+
+export type PreferencesStore = StoreApi<PreferencesState>;
+
+const PREFERENCES_KEY = 'preferences';
+
+export function createPreferencesStore({ storage, crashReporter }: Adapters): PreferencesStore {
+  return createStore<PreferencesState>((set, get) => ({
+    language: 'system',
+    theme: 'system',
+    isRestored: false,
+
+    async restore() {
+      try {
+        const [entry] = await storage.multiGet([PREFERENCES_KEY]);
+        set(preferencesSchema.parse(JSON.parse(entry?.[1] ?? '{}')));
+      } catch (error) {
+        crashReporter.reportError(error);
+      }
+      set({ isRestored: true });
+    },
+
+    updatePreferences(changes) {
+      set(changes);
+      const { language, theme } = get();
+      storage
+        .multiSet([[PREFERENCES_KEY, JSON.stringify({ language, theme })]])
+        .catch((error) => crashReporter.reportError(error));
+    },
+  }));
+}

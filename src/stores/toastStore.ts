@@ -1,0 +1,23 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type ToastOptions = {
+  message: string;
+  tone?: 'success' | 'danger' | 'neutral';
+  action?: { label: string; onPress(): void };
+};
+
+export type ToastState = {
+  toast: ToastOptions | null;
+  showToast(toast: ToastOptions): void;
+  hideToast(): void;
+};
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+  }));
+}

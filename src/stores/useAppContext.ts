@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { AppContext } from './createAppContext';
+
+export const AppReactContext = createContext<AppContext | null>(null);
+
+export function useAppContext(): AppContext {
+  const context = useContext(AppReactContext);
+  if (!context) throw new Error('useAppContext requires an AppProvider ancestor');
+  return context;
+}
