@@ -1,0 +1,214 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.String(length=50), nullable=False),
+        sa.Column("sender_number", sa.String(length=20), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "work_teams",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("team_id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.String(length=50), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_work_teams_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("display_name", sa.String(length=50), nullable=False),
+        sa.Column("password_hash", sa.String(length=128), nullable=True),
+        sa.Column("team_id", sa.BigInteger(), nullable=True),
+        sa.Column("role", sa.Enum("admin", "operator", "collaborator", name="role"), nullable=True),
+        sa.Column("work_team_id", sa.BigInteger(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_members_team_id")),
+        sa.ForeignKeyConstraint(
+            ["work_team_id"], ["work_teams.id"], name=op.f("fk_members_work_team_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "former_work_team_memberships",
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.Column("work_team_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_former_work_team_memberships_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "work_team_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("team_id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.String(length=50), nullable=False),
+        sa.Column("season", sa.String(length=50), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("work_team_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "import_state",
+            sa.Enum("none", "processing", "ready", "failed", name="importstate"),
+            nullable=False,
+        ),
+        sa.Column("import_error", sa.String(length=40), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_projects_created_by")
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_projects_team_id")),
+        sa.ForeignKeyConstraint(
+            ["work_team_id"],
+            ["work_teams.id"],
+            name=op.f("fk_projects_work_team_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "message_templates",
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("received", "scheduled", "started", "completed", name="parcelstatus"),
+            nullable=False,
+        ),
+        sa.Column("body", sa.String(length=2000), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_message_templates_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "status"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "parcels",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column("team_id", sa.BigInteger(), nullable=False),
+        sa.Column("parcel_no", sa.String(length=100), nullable=False),
+        sa.Column("display_label", sa.String(length=255), nullable=False),
+        sa.Column("crop", sa.String(length=255), nullable=True),
+        sa.Column("owner_name", sa.String(length=255), nullable=False),
+        sa.Column("owner_phone", sa.String(length=13), nullable=True),
+        sa.Column("imported_phone", sa.String(length=13), nullable=True),
+        sa.Column("area_m2", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("geometry", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("centroid_lat", sa.Double(), nullable=False),
+        sa.Column("centroid_lng", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("received", "scheduled", "started", "completed", name="parcelstatus"),
+            server_default="received",
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.BigInteger(), nullable=True),
+        sa.Column("assigned_team_id", sa.BigInteger(), nullable=True),
+        sa.Column("note", sa.String(length=1000), server_default="", nullable=False),
+        sa.Column("note_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_by", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), server_default="1", nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("removed", sa.Boolean(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_parcels_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "project_id", "parcel_no", name=op.f("uq_parcels_project_id_parcel_no")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_parcels_project_id_revision"), "parcels", ["project_id", "revision"], unique=False
+    )
+    op.create_index(
+        "ix_parcels_totals",
+        "parcels",
+        ["project_id", "removed", "assigned_team_id", "assignee_id", "status", "area_m2"],
+        unique=False,
+    )
+    op.create_table(
+        "project_collaborators",
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_project_collaborators_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_collaborators_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "member_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "status_events",
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("parcel_id", sa.BigInteger(), nullable=False),
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "from_status",
+            sa.Enum("received", "scheduled", "started", "completed", name="parcelstatus"),
+            nullable=True,
+        ),
+        sa.Column(
+            "to_status",
+            sa.Enum("received", "scheduled", "started", "completed", name="parcelstatus"),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("applied", sa.Boolean(), server_default="1", nullable=False),
+        sa.Column("undone", sa.Boolean(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parcel_id"],
+            ["parcels.id"],
+            name=op.f("fk_status_events_parcel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sequence"),
+        sa.UniqueConstraint("parcel_id", "id", name=op.f("uq_status_events_parcel_id_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )

@@ -1,0 +1,41 @@
+"""The Celery application. MySQL is the queue of record; a task only says where to look."""
+
+from typing import Any
+
+from celery import Celery, signals
+
+from skydure.logs import configure_logging
+from skydure.redis_client import REDIS_TIMEOUT_SECONDS
+from skydure.settings import get_settings
+
+DEFAULT_QUEUE = "default"
+MESSAGES_QUEUE = "messages"
+
+
+def build_celery_config() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "broker_url": settings.redis_url,
+        "broker_connection_max_retries": None,
+        "broker_transport_options": {
+            "global_keyprefix": settings.redis_key_prefix,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "max_retries": 0,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        "task_default_queue": DEFAULT_QUEUE,
+        "task_acks_late": True,
+        "task_reject_on_worker_lost": True,
+        "task_ignore_result": True,
+        "task_publish_retry": False,
+        "worker_prefetch_multiplier": 1,
+    }
+
+
+celery_app = Celery("skydure")
+celery_app.add_defaults(build_celery_config)
+
+
+@signals.setup_logging.connect
+def configure_worker_logging(**_: object) -> None:
+    configure_logging()
