@@ -36,6 +36,7 @@ def upgrade() -> None:
         sa.Column("email", sa.String(length=254), nullable=True),
         sa.Column("display_name", sa.String(length=50), nullable=False),
         sa.Column("password_hash", sa.String(length=128), nullable=True),
+        sa.Column("token_version", sa.BigInteger(), nullable=False),
         sa.Column("team_id", sa.BigInteger(), nullable=True),
         sa.Column("role", sa.Enum("admin", "operator", "collaborator", name="role"), nullable=True),
         sa.Column("work_team_id", sa.BigInteger(), nullable=True),
@@ -93,6 +94,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "refresh_token_chains",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.Column("token_version", sa.BigInteger(), nullable=False),
+        sa.Column("used_token_hash", sa.String(length=64), nullable=True),
+        sa.Column("unused_token_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_refresh_token_chains_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_refresh_token_chains_expires_at"),
+        "refresh_token_chains",
+        ["expires_at"],
+        unique=False,
     )
     op.create_table(
         "message_templates",

@@ -16,6 +16,7 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 class AccessClaims:
     member_id: int
     team_id: int | None
+    token_version: int
 
 
 def load_signing_key() -> jwt.Key:
@@ -26,6 +27,7 @@ def create_access_token(member: Member) -> str:
     claims = {
         "sub": str(member.id),
         "teamId": None if member.team_id is None else str(member.team_id),
+        "version": member.token_version,
         "exp": get_current_time() + ACCESS_TOKEN_LIFETIME,
     }
     return jwt.encode(claims, load_signing_key(), ALGORITHM)
@@ -38,5 +40,5 @@ def decode_access_token(access_token: str) -> AccessClaims:
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The access token is invalid or expired.") from error
-    team_id = claims["teamId"]
-    return AccessClaims(int(claims["sub"]), None if team_id is None else int(team_id))
+    team_id = None if claims["teamId"] is None else int(claims["teamId"])
+    return AccessClaims(int(claims["sub"]), team_id, claims["version"])

@@ -8,6 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
 from skydure.auth.access_tokens import decode_access_token
+from skydure.auth.errors import MemberDeactivatedError
 from skydure.dependencies import RequestSession
 from skydure.errors import ForbiddenError, UnauthorizedError
 from skydure.teams.models import Member, Role
@@ -27,14 +28,16 @@ def authenticate_member(session: Session, access_token: str) -> Member:
     """Reads the member on every call, so that a deactivation or role change applies at once."""
     claims = decode_access_token(access_token)
     member = session.get(Member, claims.member_id)
-    if member is None or not member.active or member.deleted_at is not None:
-        raise UnauthorizedError(f"member_id={claims.member_id} is not active.")
+    if member is None or member.token_version != claims.token_version:
+        raise UnauthorizedError("The access token was revoked.")
     if member.team_id != claims.team_id:
         raise UnauthorizedError("The access token's teamId is outdated.")
     return member
 
 
 def build_caller(member: Member) -> Caller:
+    if not member.active:
+        raise MemberDeactivatedError(f"member_id={member.id} is deactivated.")
     if member.team_id is None or member.role is None:
         raise ForbiddenError(f"member_id={member.id} has no team.")
     return Caller(member.id, member.team_id, member.role, member.work_team_id)
@@ -51,14 +54,15 @@ def require_member(
     return authenticate_member(session, credentials.credentials)
 
 
-CurrentMember = Annotated[Member, Depends(require_member)]
+# Any signed-in account, including a deactivated one and one without a team.
+CurrentAccount = Annotated[Member, Depends(require_member)]
 
 
 class RequireRole:
     def __init__(self, *roles: Role) -> None:
         self.roles = roles
 
-    async def __call__(self, member: CurrentMember) -> Caller:
+    async def __call__(self, member: CurrentAccount) -> Caller:
         caller = build_caller(member)
         if caller.role not in self.roles:
             raise ForbiddenError(f"role={caller.role} cannot call this route.")

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from skydure.columns import TABLE_OPTIONS, Base, CreatedAt, RandomId
 from skydure.schemas import MAX_NAME_LENGTH
 
+MAX_EMAIL_LENGTH = 254
+
 
 class Role(StrEnum):
     ADMIN = "admin"
@@ -41,9 +43,11 @@ class Member(Base):
     __table_args__ = TABLE_OPTIONS
 
     id: Mapped[RandomId]
-    email: Mapped[str | None] = mapped_column(String(254), unique=True)
+    email: Mapped[str | None] = mapped_column(String(MAX_EMAIL_LENGTH), unique=True)
     display_name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     password_hash: Mapped[str | None] = mapped_column(String(128))
+    # Tokens carry this value, so incrementing it revokes all of them.
+    token_version: Mapped[int] = mapped_column(default=0)
     team_id: Mapped[int | None] = mapped_column(ForeignKey("teams.id"))
     role: Mapped[Role | None]
     work_team_id: Mapped[int | None] = mapped_column(ForeignKey("work_teams.id"))

@@ -1,0 +1,5 @@
+from skydure.errors import ConflictError
+
+
+class AlreadyInTeamError(ConflictError):
+    code = "alreadyInTeam"
