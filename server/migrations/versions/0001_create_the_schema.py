@@ -10,6 +10,34 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "delivery_receipts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("provider_id", sa.String(length=64), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "delivered", "failed", "cancelled", name="messagestate"),
+            nullable=False,
+        ),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_delivery_receipts_provider_id"), "delivery_receipts", ["provider_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_delivery_receipts_received_at"), "delivery_receipts", ["received_at"], unique=False
+    )
+    op.create_table(
+        "gateway_heartbeats",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("seen_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("name", sa.String(length=50), nullable=False),
@@ -135,6 +163,81 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "status"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "outgoing_messages",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column("parcel_id", sa.BigInteger(), nullable=False),
+        sa.Column("event_id", sa.String(length=64), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("received", "scheduled", "started", "completed", name="parcelstatus"),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("template_body", sa.String(length=2000), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "delivered", "failed", "cancelled", name="messagestate"),
+            nullable=False,
+        ),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "invalid number",
+                "invalid length",
+                "expired",
+                "rejected",
+                "undelivered",
+                "delivery unknown",
+                name="failurereason",
+            ),
+            nullable=True,
+        ),
+        sa.Column("withdrawn", sa.Boolean(), server_default="0", nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("queued_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("send_after", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attempts", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("to_phone", sa.String(length=13), nullable=True),
+        sa.Column("owner_name", sa.String(length=255), nullable=True),
+        sa.Column("body", sa.String(length=2000), nullable=True),
+        sa.Column("provider_id", sa.String(length=64), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_outgoing_messages_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "parcel_id",
+            "status",
+            "event_id",
+            name=op.f("uq_outgoing_messages_parcel_id_status_event_id"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_project_id"), "outgoing_messages", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_provider_id"), "outgoing_messages", ["provider_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_state_project_id"),
+        "outgoing_messages",
+        ["state", "project_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_state_project_id_send_after"),
+        "outgoing_messages",
+        ["state", "project_id", "send_after"],
+        unique=False,
     )
     op.create_table(
         "parcels",
