@@ -1,3 +1,6 @@
+// Expected dates and times are written for the zone that the app's users are in.
+process.env.TZ = 'Asia/Seoul';
+
 const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@gorhom',

@@ -1,0 +1,6 @@
+import type { Catalog } from '../catalog';
+import type { field as source } from '../ko/field';
+
+export const field: Catalog<typeof source> = {
+  errors: {},
+};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
+  return <Screen header={<Header title={route.name} onBack={navigation.goBack} />} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { ProjectTabScreenProps } from '../../navigation/routes';
+
+export function MoreScreen({ navigation, route }: ProjectTabScreenProps<'More'>): ReactElement {
+  return <Screen header={<Header title={route.name} onBack={navigation.goBack} />} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function TeamScreen({ navigation, route }: RootScreenProps<'Team'>): ReactElement {
+  return <Screen header={<Header title={route.name} onBack={navigation.goBack} />} />;
+}

@@ -1,0 +1,3 @@
+export type { Colors, TextVariant, Theme, Tone, ToneColors } from './theme';
+export { createStyles, useStyles } from './useStyles';
+export { useTheme } from './useTheme';

@@ -1,0 +1,1 @@
+export type ParcelStatus = 'received' | 'scheduled' | 'started' | 'completed';
