@@ -279,9 +279,7 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
-    op.create_index(
-        op.f("ix_parcels_project_id_revision"), "parcels", ["project_id", "revision"], unique=False
-    )
+    op.create_index("ix_parcels_revision", "parcels", ["project_id", "revision"], unique=False)
     op.create_index(
         "ix_parcels_totals",
         "parcels",
@@ -306,6 +304,60 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "former_assignments",
+        sa.Column("parcel_id", sa.BigInteger(), nullable=False),
+        sa.Column("holder_id", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parcel_id"],
+            ["parcels.id"],
+            name=op.f("fk_former_assignments_parcel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("parcel_id", "holder_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "processed_items",
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("parcel_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum("applied", "superseded", "rejected", name="itemresult"),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "higherStatus",
+                "laterChange",
+                "laterNote",
+                "malformedItem",
+                "parcelNotFound",
+                "notAssigned",
+                "invalidTransition",
+                "duplicateId",
+                "eventNotFound",
+                "notLatestEvent",
+                "undoExpired",
+                name="itemreason",
+            ),
+            nullable=True,
+        ),
+        sa.Column("message_already_sent", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parcel_id"],
+            ["parcels.id"],
+            name=op.f("fk_processed_items_parcel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "id", "parcel_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "status_events",
         sa.Column("sequence", sa.BigInteger(), nullable=False),
         sa.Column("id", sa.String(length=64), nullable=False),
@@ -324,6 +376,7 @@ def upgrade() -> None:
         sa.Column("member_id", sa.BigInteger(), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("notifies", sa.Boolean(), server_default="1", nullable=False),
         sa.Column("applied", sa.Boolean(), server_default="1", nullable=False),
         sa.Column("undone", sa.Boolean(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(

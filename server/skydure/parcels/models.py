@@ -11,6 +11,8 @@ from skydure.parcels.status import ParcelStatus
 MAX_PARCEL_NO_LENGTH = 100
 MAX_ATTRIBUTE_LENGTH = 255
 MAX_NOTE_LENGTH = 1000
+MAX_EVENT_ID_LENGTH = 64
+REVISION_INDEX_NAME = "ix_parcels_revision"
 SOURCE_CRS = "EPSG:5174"
 
 
@@ -20,7 +22,7 @@ class Parcel(Base):
     __tablename__ = "parcels"
     __table_args__ = (
         UniqueConstraint("project_id", "parcel_no"),
-        Index(None, "project_id", "revision"),
+        Index(REVISION_INDEX_NAME, "project_id", "revision"),
         # Covers the totals query of the project list and the dashboard.
         Index(
             "ix_parcels_totals",
@@ -62,13 +64,32 @@ class StatusEvent(Base):
 
     # The order in which the server received the events.
     sequence: Mapped[int] = mapped_column(primary_key=True)
-    id: Mapped[str] = mapped_column(String(64))
+    id: Mapped[str] = mapped_column(String(MAX_EVENT_ID_LENGTH))
     parcel_id: Mapped[int] = mapped_column(ForeignKey("parcels.id", ondelete="CASCADE"))
     project_id: Mapped[int]
     from_status: Mapped[ParcelStatus | None]
     to_status: Mapped[ParcelStatus]
     member_id: Mapped[int]
+    # The device's time, which can be wrong.
     at: Mapped[datetime]
     synced_at: Mapped[CreatedAt]
+    # True when the event raised the status, and so has a message if the template was enabled.
+    notifies: Mapped[bool] = mapped_column(server_default="1")
+    # False when the event lost a conflict.
     applied: Mapped[bool] = mapped_column(server_default="1")
     undone: Mapped[bool] = mapped_column(server_default="0")
+
+
+class FormerAssignment(Base):
+    """Authorises an offline change after a reassignment, and tells a delta whom to notify."""
+
+    __tablename__ = "former_assignments"
+    __table_args__ = TABLE_OPTIONS
+
+    parcel_id: Mapped[int] = mapped_column(
+        ForeignKey("parcels.id", ondelete="CASCADE"), primary_key=True
+    )
+    # The assignee, or the work team if there was none. Both ids are random and do not collide.
+    holder_id: Mapped[int] = mapped_column(primary_key=True)
+    # The project's revision at which the assignment last ended.
+    revision: Mapped[int]

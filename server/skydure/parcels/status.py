@@ -9,4 +9,7 @@ class ParcelStatus(StrEnum):
 
     @property
     def rank(self) -> int:
-        return list(ParcelStatus).index(self)
+        return STATUS_RANKS[self]
+
+
+STATUS_RANKS = {status: rank for rank, status in enumerate(ParcelStatus)}

@@ -1,0 +1,5 @@
+from skydure.errors import ConflictError
+
+
+class DuplicateIdError(ConflictError):
+    code = "duplicateId"

@@ -1,0 +1,123 @@
+"""Applies a batch of queue items in order, in one transaction."""
+
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import insert, select
+from sqlalchemy.orm import Session
+
+from skydure.auth.permissions import Caller
+from skydure.clock import get_current_time
+from skydure.parcels.events import load_histories
+from skydure.parcels.locking import lock_projects
+from skydure.parcels.models import Parcel
+from skydure.parcels.scope import build_visible_condition
+from skydure.parcels.serialization import (
+    SELECT_PARCEL_ROWS,
+    JsonObject,
+    begin_snapshot,
+    serialize_parcels,
+)
+from skydure.sync.authorization import select_writable_ids
+from skydure.sync.models import ProcessedItem
+from skydure.sync.outcomes import ItemReason, Outcome, build_rejection
+from skydure.sync.project_writer import ProjectWriter
+from skydure.sync.schemas import MalformedItem, QueueItem
+
+
+def sync_items(
+    session: Session, *, caller: Caller, items: Sequence[QueueItem | MalformedItem]
+) -> list[JsonObject]:
+    """Returns one SyncResult per item, in the order of items."""
+    valid_items = [item for item in items if not isinstance(item, MalformedItem)]
+    outcomes = apply_items(session, caller, valid_items)
+    # Committing here releases the project locks before the geometries are read.
+    begin_snapshot(session)
+    parcels = load_visible_parcels(session, caller, collect_parcel_ids(valid_items))
+    return [
+        serialize_result(item.id, build_rejection(ItemReason.MALFORMED_ITEM), None)
+        if isinstance(item, MalformedItem)
+        else serialize_result(item.id, outcomes[item.id], parcels.get(item.payload.parcel_id))
+        for item in items
+    ]
+
+
+def collect_parcel_ids(items: Sequence[QueueItem]) -> set[int]:
+    return {item.payload.parcel_id for item in items}
+
+
+def apply_items(session: Session, caller: Caller, items: Sequence[QueueItem]) -> dict[str, Outcome]:
+    """Returns the outcomes by item id."""
+    is_named = (Parcel.id.in_(collect_parcel_ids(items)), Parcel.team_id == caller.team_id)
+    project_ids = set(session.scalars(select(Parcel.project_id).where(*is_named)))
+    writable_ids = select_writable_ids(session, caller=caller, parcel_ids=collect_parcel_ids(items))
+    projects = lock_projects(session, team_id=caller.team_id, project_ids=project_ids)
+    # Read under the locks, so that the second of two identical requests sees the first.
+    outcomes = load_outcomes(session, caller, items)
+    parcels = {
+        parcel.id: parcel
+        for parcel in session.scalars(
+            select(Parcel).where(*is_named, Parcel.project_id.in_(project_ids))
+        )
+    }
+    histories = load_histories(session, parcels)
+    writers = {
+        project.id: ProjectWriter(session, caller, project, histories, get_current_time())
+        for project in projects
+    }
+    processed_rows = []
+    for item in items:
+        if item.id in outcomes:
+            continue
+        parcel = parcels.get(item.payload.parcel_id)
+        if parcel is None:
+            outcomes[item.id] = build_rejection(ItemReason.PARCEL_NOT_FOUND)
+            continue
+        outcomes[item.id] = outcome = (
+            writers[parcel.project_id].apply_item(item, parcel)
+            if parcel.id in writable_ids
+            else build_rejection(ItemReason.NOT_ASSIGNED)
+        )
+        processed_rows.append({"id": item.id, "parcel_id": parcel.id, **outcome._asdict()})
+    for writer in writers.values():
+        writer.flush_events()
+    if processed_rows:
+        session.connection().execute(
+            insert(ProcessedItem).values(member_id=caller.member_id), processed_rows
+        )
+    return outcomes
+
+
+def load_outcomes(
+    session: Session, caller: Caller, items: Sequence[QueueItem]
+) -> dict[str, Outcome]:
+    rows = session.scalars(
+        select(ProcessedItem).where(
+            ProcessedItem.member_id == caller.member_id,
+            ProcessedItem.id.in_([item.id for item in items]),
+        )
+    )
+    return {row.id: Outcome(row.result, row.reason, row.message_already_sent) for row in rows}
+
+
+def load_visible_parcels(
+    session: Session, caller: Caller, parcel_ids: Collection[int]
+) -> dict[int, JsonObject]:
+    rows = session.connection().execute(
+        SELECT_PARCEL_ROWS.where(
+            Parcel.id.in_(parcel_ids),
+            Parcel.team_id == caller.team_id,
+            build_visible_condition(caller),
+        )
+    )
+    parcels = serialize_parcels(session, caller=caller, rows=rows.all())
+    return {int(parcel["id"]): parcel for parcel in parcels}
+
+
+def serialize_result(item_id: str, outcome: Outcome, parcel: JsonObject | None) -> JsonObject:
+    return {
+        "id": item_id,
+        "result": outcome.result,
+        "reason": outcome.reason,
+        "messageAlreadySent": outcome.message_already_sent,
+        "parcel": parcel,
+    }
