@@ -34,7 +34,8 @@ export class Teardown {
 /** Runs the body of a command and cleans up when it returns, throws or receives a signal. */
 export function runCommand(body: (teardown: Teardown) => Promise<void>): void {
   const teardown = new Teardown();
-  const exit = (code: number): Promise<void> => teardown.run().then(() => process.exit(code));
+  const exit = (code?: number): Promise<void> =>
+    teardown.run().then(() => process.exit(code ?? process.exitCode));
   const fail = (error: unknown): Promise<void> => {
     if (!teardown.hasStarted) {
       console.error(error instanceof PrerequisiteError ? error.message : error);
@@ -45,5 +46,5 @@ export function runCommand(body: (teardown: Teardown) => Promise<void>): void {
     process.on(signal, () => exit(128 + constants.signals[signal]));
   }
   process.on('uncaughtException', fail);
-  body(teardown).then(() => exit(0), fail);
+  body(teardown).then(() => exit(), fail);
 }

@@ -15,7 +15,9 @@ export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH || [...candidates, ...MACOS_PATHS].find(existsSync);
   if (!executablePath) {
-    throw new PrerequisiteError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.');
+    throw new PrerequisiteError(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.',
+    );
   }
   return executablePath;
 }
