@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { findPython, runProgram } from '../stack/processes';
 
-/** A square parcel. By default: 3,000 m² of 벼 at 죽산리 412-n, 박순자, 010-1234-4821. */
+/** A rectangular parcel. By default: 3,000 m² of 벼 at 죽산리 412-n, 박순자, 010-1234-4821. */
 export type ParcelRow = {
   areaM2?: number;
   parcelNo?: string;
@@ -13,7 +13,7 @@ export type ParcelRow = {
 };
 
 export type ParcelZipOptions = {
-  /** A number of irregular paddies, or explicit rows. The first row is centred on the origin. */
+  /** A number of irregular paddies, or explicit rows. */
   parcels: number | ParcelRow[];
   /** Selects one of three locations for generated paddies. */
   townshipIndex?: number;
@@ -21,8 +21,8 @@ export type ParcelZipOptions = {
   prjEpsg?: number | null;
 };
 
-/** The WGS84 position of x=186000, y=255000 in EPSG:5174. */
-export const PARCEL_ORIGIN = { lat: 35.79497353, lng: 126.84593157 };
+/** Where the first explicit row lies, whatever its area. */
+export const FIRST_ROW_CENTROID = { lat: 35.7953649, lng: 126.8460277 };
 
 export async function writeParcelZip(
   outputPath: string,

@@ -11,7 +11,7 @@ import { runProgram } from '../../dev/stack/processes';
 import type { Teardown } from '../../dev/stack/teardown';
 
 const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
-const SOURCE_DIRECTORIES = ['src', 'assets', 'dev/preview'];
+const SOURCE_DIRECTORIES = ['src', 'dev/preview'];
 const SOURCE_FILES = ['App.tsx', 'package-lock.json', 'babel.config.js', 'dev/app.json'];
 
 function getModificationTime(filePath: string): number {
