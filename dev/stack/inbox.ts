@@ -3,8 +3,7 @@ import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ReceivedMail } from '../mail/mailSink';
-
-export type ReceivedMessage = { from: string; to: string; body: string };
+import type { ReceivedMessage } from '../smsc/startSmsc';
 
 type InboxItems = { mails: ReceivedMail; messages: ReceivedMessage };
 

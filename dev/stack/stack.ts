@@ -4,9 +4,9 @@ import { hostname } from 'node:os';
 import path from 'node:path';
 
 import { startMailSink, type ReceivedMail } from '../mail/mailSink';
-import { SMSC_PASSWORD, SMSC_SYSTEM_ID, startSmsc } from '../smsc/smsc';
+import { SMSC_CREDENTIALS, startSmsc, type ReceivedMessage } from '../smsc/startSmsc';
 import { LOOPBACK_HOST, REDIS_URL, SERVER_DIRECTORY, type Environment } from './environment';
-import { appendToInbox, type ReceivedMessage } from './inbox';
+import { appendToInbox } from './inbox';
 import { findPython, runProgram, startProcess, waitForUrl, type ManagedProcess } from './processes';
 import { buildDatabaseUrl, checkServices, queryMysql } from './services';
 import type { Teardown } from './teardown';
@@ -65,7 +65,6 @@ async function startReceivers(options: StackOptions, teardown: Teardown): Promis
   });
   teardown.add(mailSink.stop);
   const smsc = await startSmsc({
-    host: LOOPBACK_HOST,
     port: 0,
     onMessage(message) {
       appendToInbox(options.directory, 'messages', message);
@@ -81,8 +80,8 @@ async function startReceivers(options: StackOptions, teardown: Teardown): Promis
     SMPP_HOST: LOOPBACK_HOST,
     SMPP_PORT: String(smsc.port),
     SMPP_TLS: 'false',
-    SMPP_SYSTEM_ID: SMSC_SYSTEM_ID,
-    SMPP_PASSWORD: SMSC_PASSWORD,
+    SMPP_SYSTEM_ID: SMSC_CREDENTIALS.systemId,
+    SMPP_PASSWORD: SMSC_CREDENTIALS.password,
   };
 }
 
