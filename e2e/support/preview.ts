@@ -32,8 +32,8 @@ function isBuildCurrent(): boolean {
 export async function servePreview(teardown: Teardown): Promise<string> {
   if (!isBuildCurrent()) {
     console.log('Building the preview');
-    await runProgram('npx', ['expo', 'export', 'dev', '--platform=web', '--no-minify'], {
-      cwd: ROOT_DIRECTORY,
+    await runProgram('npx', ['expo', 'export', '--platform=web', '--no-minify'], {
+      cwd: path.dirname(BUILD_DIRECTORY),
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
   }
