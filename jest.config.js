@@ -19,7 +19,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/plugins'],
+    roots: ['<rootDir>/src'],
     testRegex: '\\.test\\.tsx?$',
     testMatch: null,
     setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
@@ -32,7 +32,15 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios'),
+    createProject('android'),
+    {
+      displayName: 'config',
+      roots: ['<rootDir>/plugins'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+    },
+  ],
   // The first render of a test file also transpiles React Native's lazily required modules.
   testTimeout: 60_000,
 };

@@ -1,6 +1,7 @@
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { getMembershipKey } from '../domain/membership';
 import { MemberContext, useSession } from '../stores/useSession';
 import { useTheme } from '../theme';
 import { RootStack } from './RootStack';
@@ -19,7 +20,7 @@ export function AppNavigator({ initialState }: AppNavigatorProps): ReactElement 
     [colors, colorScheme],
   );
   // The key discards every screen, and its state, when the member or the team changes.
-  const membershipKey = `${member?.uid}:${member?.teamId}`;
+  const membershipKey = getMembershipKey(member);
   const [initialMembershipKey] = useState(membershipKey);
 
   return (

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { hasTeamAccess } from '../domain/membership';
 import { AssignmentScreen } from '../screens/assignment/AssignmentScreen';
 import { AccountScreen } from '../screens/auth/AccountScreen';
 import { CreateTeamScreen } from '../screens/auth/CreateTeamScreen';
@@ -32,7 +33,7 @@ function renderRoutes(member: Member | null): ReactElement {
       </>
     );
   }
-  if (!member.teamId) {
+  if (!hasTeamAccess(member)) {
     return (
       <>
         <Stack.Screen name="NoTeam" component={NoTeamScreen} />

@@ -1,38 +1,38 @@
+import { getMembershipKey, hasTeamAccess } from '../domain/membership';
 import { fetchCurrentMember } from '../services/api/session';
-import type { Member } from '../types/session';
 import type { Unsubscribe } from '../types/subscription';
 import type { AppContext } from './createAppContext';
 import { trackNetwork } from './networkStore';
-
-function isSameMembership(first: Member | null, second: Member | null): boolean {
-  return first?.uid === second?.uid && first?.teamId === second?.teamId;
-}
 
 /** Restores the stored state and starts the background work. Returns the function that stops it. */
 export function startAppContext(context: AppContext): Unsubscribe {
   const { adapters, api, live, networkStore, preferencesStore, queryClient, session } = context;
 
   function updateLiveConnection(): void {
-    if (session.store.getState().member?.teamId) live.connect();
+    if (hasTeamAccess(session.store.getState().member)) live.connect();
     else live.disconnect();
   }
 
-  function refreshMember(): void {
-    if (session.getMemberUid() === null) return;
+  async function refreshMember(): Promise<void> {
+    const cachedMember = session.store.getState().member;
+    if (!cachedMember) return;
     // On a failure the cached profile stays in use until the next attempt.
-    fetchCurrentMember(api).then(session.updateMember, () => undefined);
+    const member = await fetchCurrentMember(api).catch(() => null);
+    // A slow response must not undo a change made since, such as joining a team.
+    const isCurrent = cachedMember === session.store.getState().member;
+    if (member?.uid === cachedMember.uid && isCurrent) await session.updateMember(member);
   }
 
   function resumeActivity(): void {
     updateLiveConnection();
-    refreshMember();
+    void refreshMember();
     void queryClient.invalidateQueries();
   }
 
   const unsubscribers = [
     trackNetwork(networkStore, adapters.network),
     session.store.subscribe(({ member }, { member: previousMember }) => {
-      if (!isSameMembership(member, previousMember)) {
+      if (getMembershipKey(member) !== getMembershipKey(previousMember)) {
         queryClient.clear();
         updateLiveConnection();
       } else if (member?.role !== previousMember?.role) {
@@ -48,13 +48,13 @@ export function startAppContext(context: AppContext): Unsubscribe {
       isForeground ? resumeActivity() : live.disconnect(),
     ),
     live.subscribe(({ type }) => {
-      if (type === 'team' || type === 'ready') refreshMember();
+      if (type === 'team' || type === 'ready') void refreshMember();
     }),
   ];
 
   updateLiveConnection();
   void preferencesStore.getState().restore();
-  void session.restore();
+  void session.restore().then(refreshMember);
 
   return () => {
     unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,14 +1,5 @@
-export type Role = 'admin' | 'operator' | 'collaborator';
+import type { components } from './api.generated';
 
-export type Member = {
-  uid: string;
-  email: string;
-  displayName: string;
-  teamId: string | null;
-  teamName: string | null;
-  role: Role | null;
-  workTeamId: string | null;
-  active: boolean;
-};
-
-export type Session = { accessToken: string; refreshToken: string; member: Member };
+export type Role = components['schemas']['Role'];
+export type Member = components['schemas']['ProfileResponse'];
+export type Session = components['schemas']['SessionResponse'];

@@ -60,6 +60,8 @@ export const common: Catalog<typeof source> = {
     networkError: 'Cannot reach the server. Check your signal and try again.',
     timeout: 'The server is slow to answer. Check your signal and try again.',
     serverError: 'The server has a problem. Try again in a moment.',
+    serviceUnavailable: 'The server is unavailable right now. Try again in a moment.',
+    conflict: 'This changed in the meantime. Check it and try again.',
     forbidden: 'You are not allowed to do this. Ask your manager.',
     notFound: 'This was deleted, or you no longer have access to it.',
     invalidRequest: 'Check what you entered.',

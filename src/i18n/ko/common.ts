@@ -42,6 +42,8 @@ export const common = {
     networkError: '서버에 연결할 수 없습니다. 신호를 확인하고 다시 시도해 주세요.',
     timeout: '서버의 응답이 늦습니다. 신호를 확인하고 다시 시도해 주세요.',
     serverError: '서버에 문제가 생겼습니다. 잠시 후 다시 시도해 주세요.',
+    serviceUnavailable: '서버가 잠시 응답하지 않습니다. 잠시 후 다시 시도해 주세요.',
+    conflict: '그사이 내용이 바뀌었습니다. 확인한 뒤 다시 시도해 주세요.',
     forbidden: '이 작업을 할 권한이 없습니다. 관리자에게 문의해 주세요.',
     notFound: '삭제되었거나 더 이상 볼 수 없는 항목입니다.',
     invalidRequest: '입력한 내용을 확인해 주세요.',

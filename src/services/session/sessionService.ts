@@ -21,7 +21,7 @@ export type SessionService = TokenProvider & {
   /** Adopts a session from sign-in, sign-up, or a team being created, joined or left. */
   signIn(session: Session): Promise<void>;
   signOut(): Promise<void>;
-  /** Replaces the profile, if `member` is the one signed in. */
+  /** Replaces the signed-in member's profile. */
   updateMember(member: Member): Promise<void>;
 };
 
@@ -99,9 +99,9 @@ export function createSessionService(options: SessionOptions): SessionService {
 
     async getAccessToken(memberUid) {
       if (!credentials || memberUid !== getMemberUid()) throw new ApiError('sessionChanged');
-      if (credentials.accessToken) return credentials.accessToken;
-      credentials.pendingRefresh ??= refreshAccessToken(credentials);
-      return credentials.pendingRefresh;
+      return (
+        credentials.accessToken ?? (credentials.pendingRefresh ??= refreshAccessToken(credentials))
+      );
     },
 
     discardAccessToken(accessToken) {
@@ -137,7 +137,7 @@ export function createSessionService(options: SessionOptions): SessionService {
 
     async updateMember(member) {
       // A refresh in progress brings the profile too, along with the token to store beside it.
-      if (!credentials || credentials.pendingRefresh || member.uid !== getMemberUid()) return;
+      if (!credentials || credentials.pendingRefresh) return;
       const pendingSave = saveSession({ refreshToken: credentials.refreshToken, member });
       publishMember(member);
       await pendingSave;
