@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   'expo',
+  'flatbush',
   'kdbush',
   'react-native',
   'standard-navigation',

@@ -2,6 +2,7 @@ import type { Adapters } from '../../src/adapters/adapters';
 import { nativeClockAdapter } from '../../src/adapters/clock';
 import { nativeHttpAdapter } from '../../src/adapters/http';
 import { nativeWebSocketAdapter } from '../../src/adapters/webSocket';
+import { PreviewMapView } from './map/PreviewMapView';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import {
   PreviewAppStateAdapter,
@@ -25,6 +26,7 @@ export function createPreviewAdapters(): Adapters {
     idGenerator: { generateId: () => crypto.randomUUID() },
     locale: { getLanguageCode: () => new Intl.Locale(navigator.language).language },
     location: new PreviewLocationAdapter(),
+    map: { MapView: PreviewMapView },
     network: new PreviewNetworkAdapter(),
     secureStore: new PreviewSecureStoreAdapter(),
     storage: new PreviewStorageAdapter(),

@@ -9,6 +9,7 @@ import type { HttpAdapter } from './http';
 import type { IdGeneratorAdapter } from './idGenerator';
 import type { LocaleAdapter } from './locale';
 import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map/mapAdapter';
 import type { NetworkAdapter } from './network';
 import type { SecureStoreAdapter } from './secureStore';
 import type { StorageAdapter } from './storage';
@@ -28,6 +29,7 @@ export type Adapters = {
   idGenerator: IdGeneratorAdapter;
   locale: LocaleAdapter;
   location: LocationAdapter;
+  map: MapAdapter;
   network: NetworkAdapter;
   secureStore: SecureStoreAdapter;
   storage: StorageAdapter;

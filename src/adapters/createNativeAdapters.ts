@@ -11,6 +11,7 @@ import { nativeHttpAdapter } from './http';
 import { nativeIdGeneratorAdapter } from './idGenerator';
 import { nativeLocaleAdapter } from './locale';
 import { nativeLocationAdapter } from './location';
+import { NativeMapView } from './map/NativeMapView';
 import { nativeNetworkAdapter } from './network';
 import { nativeSecureStoreAdapter } from './secureStore';
 import { nativeStorageAdapter } from './storage';
@@ -30,6 +31,7 @@ export function createNativeAdapters(config: AppConfig): Adapters {
     idGenerator: nativeIdGeneratorAdapter,
     locale: nativeLocaleAdapter,
     location: nativeLocationAdapter,
+    map: { MapView: NativeMapView },
     network: nativeNetworkAdapter,
     secureStore: nativeSecureStoreAdapter,
     storage: nativeStorageAdapter,

@@ -14,6 +14,7 @@ import {
   FakeUrlOpenerAdapter,
 } from './fakeDevice';
 import { FakeHttpAdapter } from './fakeHttp';
+import { FakeMapView } from './FakeMapView';
 import { FakeSecureStoreAdapter, FakeStorageAdapter } from './fakeStorage';
 import { FakeWebSocketAdapter } from './fakeWebSocket';
 
@@ -33,6 +34,7 @@ export function createFakeAdapters() {
     idGenerator: new FakeIdGeneratorAdapter(),
     locale: new FakeLocaleAdapter(),
     location: new FakeLocationAdapter(),
+    map: { MapView: FakeMapView },
     network: new FakeNetworkAdapter(),
     secureStore: new FakeSecureStoreAdapter(),
     storage: new FakeStorageAdapter(),

@@ -1,0 +1,147 @@
+import {
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+} from 'react';
+
+import { type MapViewProps, MAX_MAP_ZOOM } from '../../adapters/map/mapAdapter';
+import { getPointBounds, mergeBounds } from '../../domain/geometry/bounds';
+import type { Cell } from '../../domain/geometry/cells';
+import { cullShapes, MIN_SHAPE_ZOOM } from '../../domain/geometry/culling';
+import { findShapeAt, findShapesInLasso } from '../../domain/geometry/selection';
+import { buildShapeIndex, getIndexBounds } from '../../domain/geometry/shapeIndex';
+import { isFullyVisible, toPosition } from '../../domain/geometry/viewport';
+import { scheduleTask } from '../../domain/incrementalTask';
+import { useIncrementalResult } from '../../stores/useIncrementalResult';
+import { useStableCallback } from '../../stores/useStableCallback';
+import type { LatLng, MapShape, Point } from '../../types/geometry';
+import type { GetShapeState, ShapeState } from './shapeState';
+import { useClusterLayer } from './useClusterLayer';
+import { useMapCamera } from './useMapCamera';
+import { useShapeLayer } from './useShapeLayer';
+
+/** Close enough to tell a parcel from its neighbours. */
+const CLOSE_ZOOM = 16.5;
+const DEFAULT_STATE: ShapeState = { status: 'received' };
+const getDefaultState = (): ShapeState => DEFAULT_STATE;
+
+export type ParcelMapHandle<Shape> = {
+  /** Fits the shapes that pass `isIncluded`, by default all that are shown. */
+  fitShapes(isIncluded?: (shape: Shape) => boolean): void;
+  showPosition(position: LatLng): void;
+};
+
+export type ParcelMapOptions<Shape> = {
+  ref?: Ref<ParcelMapHandle<Shape>>;
+  /** A new array rebuilds the spatial index, so what changes often belongs in `getShapeState`. */
+  shapes: readonly Shape[];
+  /** Must be memoised. Without it every shape is drawn as received. */
+  getShapeState?: GetShapeState<Shape>;
+  selectedIds?: ReadonlySet<string>;
+  /** A shape to highlight and keep visible between the insets. */
+  focusedId?: string | null;
+  /** The heights that controls or a sheet cover. */
+  topInset?: number;
+  bottomInset?: number;
+  onShapePress?(shape: Shape): void;
+  onBackgroundPress?(): void;
+  /** While it is set, dragging draws a lasso instead of panning. */
+  onLasso?(shapes: Shape[]): void;
+};
+
+type ParcelMapModel<Shape extends MapShape> = {
+  mapProps: Omit<MapViewProps<Cell<Shape>>, 'isInteractive' | 'showsUserLocation' | 'onTilesLoad'>;
+  selectAtPoint(point: Point): void;
+  selectInLasso(path: Point[]): void;
+};
+
+export function useParcelMap<Shape extends MapShape>(
+  options: ParcelMapOptions<Shape>,
+): ParcelMapModel<Shape> {
+  const { ref, shapes, selectedIds, focusedId, topInset = 0, bottomInset = 0 } = options;
+  const getShapeState: GetShapeState<Shape> = options.getShapeState ?? getDefaultState;
+  const insets = useMemo(() => ({ top: topInset, bottom: bottomInset }), [topInset, bottomInset]);
+  const isIncluded = useCallback((shape: Shape) => Boolean(getShapeState(shape)), [getShapeState]);
+  const styling = useMemo(() => {
+    const isSelected = ({ id }: Shape): boolean => id === focusedId || !!selectedIds?.has(id);
+    return { getShapeState, isIncluded, isSelected };
+  }, [getShapeState, isIncluded, focusedId, selectedIds]);
+
+  const index = useIncrementalResult(useCallback(() => buildShapeIndex(shapes), [shapes]));
+  const { viewport, targetCamera, setSize, setCamera, fitBounds } = useMapCamera(
+    () => index && (getIndexBounds(index, isIncluded) ?? getIndexBounds(index, () => true)),
+    insets,
+  );
+
+  const focusedEntry = focusedId ? index?.entriesById.get(focusedId) : undefined;
+  const { entries, isClustered } = useMemo(() => {
+    const culledEntries = index && viewport ? cullShapes(index, viewport, isIncluded) : [];
+    return {
+      entries: culledEntries ?? (focusedEntry ? [focusedEntry] : []),
+      isClustered: culledEntries === null,
+    };
+  }, [index, viewport, isIncluded, focusedEntry]);
+  const shapeLayer = useShapeLayer(entries, viewport, styling);
+  const clusterLayer = useClusterLayer(index, isClustered ? viewport : null, styling);
+
+  const revealFocusedShape = useEffectEvent(() => {
+    if (!focusedEntry || !viewport) return;
+    if (viewport.zoom >= MIN_SHAPE_ZOOM && isFullyVisible(viewport, focusedEntry.bounds, insets)) {
+      return;
+    }
+    fitBounds(focusedEntry.bounds, { maxZoom: Math.max(viewport.zoom, CLOSE_ZOOM) });
+  });
+  const isAimed = viewport !== null;
+  useEffect(() => revealFocusedShape(), [focusedEntry, insets, isAimed]);
+
+  useImperativeHandle(ref, () => ({
+    fitShapes(isFitted = isIncluded) {
+      const bounds = index && getIndexBounds(index, isFitted);
+      if (bounds) fitBounds(bounds);
+    },
+    showPosition: (position) =>
+      fitBounds(getPointBounds(position), { maxZoom: Math.max(viewport?.zoom ?? 0, CLOSE_ZOOM) }),
+  }));
+
+  const onPolygonPress = useStableCallback((id: string) => {
+    const entry = index?.entriesById.get(id);
+    if (entry) options.onShapePress?.(entry.shape);
+  });
+
+  const onClusterPress = useStableCallback((cells: Cell<Shape>[]) => {
+    // A cluster that already fills the screen must still move closer.
+    const minZoom = Math.min((viewport?.zoom ?? 0) + 1, MAX_MAP_ZOOM);
+    fitBounds(mergeBounds(cells.map(({ bounds }) => bounds)), { minZoom });
+  });
+
+  function onPress(position: LatLng): void {
+    const shape =
+      index && viewport && !isClustered && findShapeAt(index, viewport, position, isIncluded);
+    if (shape) options.onShapePress?.(shape);
+    else options.onBackgroundPress?.();
+  }
+
+  const reportLasso = useStableCallback((matches: Shape[]) => options.onLasso?.(matches));
+  function selectInLasso(path: Point[]): void {
+    if (!index || !viewport) return;
+    scheduleTask(findShapesInLasso(index, viewport, path, isIncluded), reportLasso);
+  }
+
+  return {
+    mapProps: {
+      ...shapeLayer,
+      ...clusterLayer,
+      targetCamera,
+      onResize: setSize,
+      onCameraChange: setCamera,
+      onPress,
+      onPolygonPress,
+      onClusterPress,
+    },
+    selectAtPoint: (point) => viewport && onPress(toPosition(viewport, point)),
+    selectInLasso,
+  };
+}
