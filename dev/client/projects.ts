@@ -76,13 +76,14 @@ export async function confirmImport(admin: Account, jobId: string): Promise<Impo
   return job;
 }
 
-/** Downloads every page of the parcels in the account's scope. */
+/** Downloads every page of the parcels in the account's scope, or of those changed since cursor. */
 export async function downloadParcels(
   account: Account,
   projectId: string,
+  cursor?: string,
 ): Promise<{ parcels: Parcel[]; cursor: string }> {
   const parcels: Parcel[] = [];
-  for (let since: string | undefined; ;) {
+  for (let since = cursor; ;) {
     const params = { path: { project_id: projectId }, query: { since } };
     const page = await getData(account.api.GET('/projects/{project_id}/parcels', { params }));
     parcels.push(...page.parcels);
