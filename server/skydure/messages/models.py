@@ -83,6 +83,17 @@ class OutgoingMessage(Base):
     body: Mapped[str | None] = mapped_column(String(MAX_BODY_BYTES))
     provider_id: Mapped[str | None] = mapped_column(String(MAX_PROVIDER_ID_LENGTH))
 
+    def fail(self, reason: FailureReason) -> None:
+        self.state = MessageState.FAILED
+        self.error = reason
+
+    def requeue(self, send_after: datetime) -> None:
+        """Forgets the last submit, so that the next one reads the parcel's owner again."""
+        self.state = MessageState.QUEUED
+        self.send_after = send_after
+        self.error = self.submitted_at = self.provider_id = None
+        self.to_phone = self.owner_name = self.body = None
+
 
 class DeliveryReceipt(Base):
     """Has no foreign key, because a receipt can arrive before its provider_id is known."""
