@@ -25,7 +25,10 @@ def fail_messages(
 ) -> None:
     project_ids = session.scalars(select(OutgoingMessage.project_id).where(*conditions).distinct())
     locked_projects = session.scalars(
-        select(Project).where(Project.id.in_(project_ids.all())).with_for_update()
+        select(Project)
+        .where(Project.id.in_(project_ids.all()))
+        .order_by(Project.id)
+        .with_for_update()
     )
     for project in locked_projects.all():
         is_of_project = OutgoingMessage.project_id == project.id

@@ -89,7 +89,7 @@ class OutgoingMessage(Base):
 
     def requeue(self, send_after: datetime) -> None:
         """Forgets the last submit, so that the next one reads the parcel's owner again."""
-        self.state = MessageState.QUEUED
+        self.state = MessageState.CANCELLED if self.withdrawn else MessageState.QUEUED
         self.send_after = send_after
         self.error = self.submitted_at = self.provider_id = None
         self.to_phone = self.owner_name = self.body = None

@@ -10,8 +10,6 @@ from skydure.parcels.status import ParcelStatus
 MAX_SMS_BYTES = 90
 # Korean carriers count and transmit in this encoding.
 CARRIER_ENCODING = "cp949"
-# Two bytes, so the app can count a body without a CP949 table.
-REPLACEMENT_CHARACTER = "□"
 PLACEHOLDER_NAMES = ("owner", "parcel", "status", "date", "team")
 PLACEHOLDER_PATTERN = re.compile(r"\{([^{}]*)\}")
 STATUS_WORDS = {
@@ -27,7 +25,16 @@ def find_unknown_placeholders(template: str) -> list[str]:
 
 
 def is_supported_character(character: str) -> bool:
+    if character.isascii():
+        return character.isprintable() or character == "\n"
     return bool(character.encode(CARRIER_ENCODING, errors="ignore"))
+
+
+def replace_unsupported_character(character: str) -> str:
+    """The replacement has the same byte count, so the app can count without a CP949 table."""
+    if is_supported_character(character):
+        return character
+    return " " if character.isascii() else "□"
 
 
 def count_bytes(body: str) -> int:
@@ -47,7 +54,4 @@ def render_template(
         "team": team,
     }
     body = PLACEHOLDER_PATTERN.sub(lambda match: values.get(match[1], match[0]), template)
-    return "".join(
-        character if is_supported_character(character) else REPLACEMENT_CHARACTER
-        for character in unicodedata.normalize("NFC", body)
-    )
+    return "".join(map(replace_unsupported_character, unicodedata.normalize("NFC", body)))

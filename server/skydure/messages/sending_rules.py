@@ -2,8 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, or_
-from sqlalchemy.orm import aliased
+from sqlalchemy import exists, or_, select
+from sqlalchemy.orm import Session, aliased
 
 from skydure.clock import SEOUL
 from skydure.messages.models import MessageState, OutgoingMessage
@@ -33,6 +33,11 @@ HAS_EARLIER_QUEUED_MESSAGE = exists().where(
     OtherMessage.id < OutgoingMessage.id,
     OtherMessage.state == MessageState.QUEUED,
 )
+
+
+def is_message_outdated(session: Session, message: OutgoingMessage) -> bool:
+    is_joined = (OutgoingMessage.id == message.id, Parcel.id == OutgoingMessage.parcel_id)
+    return session.scalar(select(Parcel.id).where(*is_joined, IS_OUTDATED)) is not None
 
 
 def get_next_window_time(time: datetime) -> datetime:

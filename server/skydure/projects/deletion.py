@@ -4,6 +4,8 @@ from sqlalchemy.orm import Session
 from skydure.auth.permissions import Caller
 from skydure.dashboard.totals import load_total_rows
 from skydure.live.signals import SignalType, publish_after_commit
+from skydure.messages.outbox import count_messages
+from skydure.messages.schemas import OutboxFilter
 from skydure.parcels.models import Parcel, StatusEvent
 from skydure.projects.access import get_project, lock_project
 from skydure.projects.schemas import ProjectDeletionSummary
@@ -16,9 +18,14 @@ def summarize_deletion(
     event_count = session.execute(
         select(func.count(StatusEvent.sequence)).join(Parcel).where(Parcel.project_id == project.id)
     ).scalar_one()
+    message_counts = count_messages(
+        session, caller=caller, query=OutboxFilter(project_id=project.id)
+    )
     return ProjectDeletionSummary(
         parcel_count=sum(row.parcel_count for row in load_total_rows(session, project)),
         event_count=event_count,
+        message_count=sum(count for _, count in message_counts),
+        queued_message_count=message_counts.queued,
     )
 
 

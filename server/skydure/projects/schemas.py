@@ -44,3 +44,5 @@ class ProjectResponse(Progress):
 class ProjectDeletionSummary(Schema):
     parcel_count: int
     event_count: int
+    message_count: int
+    queued_message_count: int

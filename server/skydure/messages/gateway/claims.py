@@ -12,10 +12,10 @@ from skydure.messages.outgoing import IS_WAITING, publish_message_change
 from skydure.messages.rendering import MAX_SMS_BYTES, count_bytes
 from skydure.messages.sending_rules import (
     HAS_EARLIER_QUEUED_MESSAGE,
-    IS_OUTDATED,
     MAX_QUEUE_AGE,
     get_next_window_time,
     get_sender_number,
+    is_message_outdated,
     render_message,
 )
 from skydure.parcels.models import Parcel
@@ -80,14 +80,10 @@ def start_attempt(
     session: Session, *, message: OutgoingMessage, project: Project, sender: Sender
 ) -> Submission | None:
     """Addresses the message to the parcel's current owner, or ends it and returns None."""
-    parcel, is_outdated = session.execute(
-        select(Parcel, IS_OUTDATED)
-        .join(OutgoingMessage, OutgoingMessage.parcel_id == Parcel.id)
-        .where(OutgoingMessage.id == message.id)
-    ).one()
+    parcel = session.get_one(Parcel, message.parcel_id)
     body = render_message(message, parcel, sender.team)
     byte_count = count_bytes(body)
-    if is_outdated:
+    if is_message_outdated(session, message):
         message.state = MessageState.CANCELLED
     elif parcel.owner_phone is None:
         message.fail(FailureReason.INVALID_NUMBER)

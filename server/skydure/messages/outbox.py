@@ -1,0 +1,156 @@
+"""Reads a project's messages within the caller's scope."""
+
+import unicodedata
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, false, func, or_, select
+from sqlalchemy.orm import Session
+
+from skydure.auth.permissions import Caller
+from skydure.clock import get_current_time
+from skydure.messages.heartbeat import is_gateway_reachable
+from skydure.messages.models import MessageState, OutgoingMessage
+from skydure.messages.schemas import (
+    MessageResponse,
+    OutboxCounts,
+    OutboxFilter,
+    OutboxPage,
+    OutboxQuery,
+    ParcelOwner,
+    WaitReason,
+)
+from skydure.messages.sending_rules import (
+    IS_OUTDATED,
+    get_next_window_time,
+    get_sender_number,
+    render_message,
+)
+from skydure.messages.settings import get_message_settings
+from skydure.parcels.models import Parcel
+from skydure.parcels.phones import mask_phone
+from skydure.parcels.scope import build_parcel_scope
+from skydure.projects.access import get_project
+from skydure.teams.models import Role, Team
+
+PAGE_SIZE = 30
+
+
+def build_conditions(caller: Caller, query: OutboxFilter) -> list[ColumnElement[bool]]:
+    conditions = [OutgoingMessage.project_id == query.project_id]
+    parcel_ids = select(Parcel.id).where(Parcel.project_id == query.project_id)
+    if caller.role is Role.OPERATOR:
+        own_ids = parcel_ids.where(Parcel.removed == false(), build_parcel_scope(caller))
+        conditions.append(OutgoingMessage.parcel_id.in_(own_ids))
+    if query.parcel_id is not None:
+        conditions.append(OutgoingMessage.parcel_id == query.parcel_id)
+    for term in unicodedata.normalize("NFC", query.search).split():
+        columns = (Parcel.owner_name, Parcel.display_label, Parcel.parcel_no)
+        is_match = or_(*(column.icontains(term, autoescape=True) for column in columns))
+        conditions.append(
+            or_(
+                OutgoingMessage.parcel_id.in_(parcel_ids.where(is_match)),
+                OutgoingMessage.owner_name.icontains(term, autoescape=True),
+            )
+        )
+    return conditions
+
+
+def count_messages(session: Session, *, caller: Caller, query: OutboxFilter) -> OutboxCounts:
+    get_project(session, caller=caller, project_id=query.project_id)
+    rows = session.execute(
+        select(OutgoingMessage.state, func.count())
+        # Listing the states lets MySQL read only the (state, project_id) index.
+        .where(OutgoingMessage.state.in_(MessageState), *build_conditions(caller, query))
+        .group_by(OutgoingMessage.state)
+    )
+    return OutboxCounts(**dict.fromkeys(MessageState, 0) | {state: count for state, count in rows})
+
+
+def list_messages(session: Session, *, caller: Caller, query: OutboxQuery) -> OutboxPage:
+    get_project(session, caller=caller, project_id=query.project_id)
+    conditions = build_conditions(caller, query)
+    if query.state is not None:
+        conditions.append(OutgoingMessage.state == query.state)
+    if query.cursor is not None:
+        conditions.append(OutgoingMessage.id < query.cursor)
+    newest_first = select(OutgoingMessage.id).where(*conditions).order_by(OutgoingMessage.id.desc())
+    ids = session.scalars(newest_first.limit(PAGE_SIZE + 1)).all()
+    page_ids = ids[:PAGE_SIZE]
+    return OutboxPage(
+        messages=load_message_responses(session, team_id=caller.team_id, message_ids=page_ids),
+        next_cursor=page_ids[-1] if len(ids) > PAGE_SIZE else None,
+    )
+
+
+def load_message_responses(
+    session: Session, *, team_id: int, message_ids: Sequence[int]
+) -> list[MessageResponse]:
+    team = session.get_one(Team, team_id)
+    is_reachable = is_gateway_reachable(session)
+    rows = session.execute(
+        select(OutgoingMessage, Parcel, IS_OUTDATED)
+        .join(Parcel, Parcel.id == OutgoingMessage.parcel_id)
+        .where(OutgoingMessage.id.in_(message_ids))
+        .order_by(OutgoingMessage.id.desc())
+    )
+    return [
+        build_message_response(
+            message, parcel, team, is_outdated=is_outdated, is_reachable=is_reachable
+        )
+        for message, parcel, is_outdated in rows
+    ]
+
+
+def build_parcel_owner(parcel: Parcel) -> ParcelOwner:
+    return ParcelOwner(
+        display_label=parcel.display_label,
+        owner_name=parcel.owner_name,
+        owner_phone_masked=mask_phone(parcel.owner_phone),
+    )
+
+
+def explain_wait(
+    message: OutgoingMessage, team: Team, *, is_reachable: bool
+) -> tuple[WaitReason | None, datetime | None]:
+    """Returns why the message is queued and, where that is known, when the wait ends."""
+    if message.state is not MessageState.QUEUED:
+        return None, None
+    if message.submitted_at is not None:
+        return WaitReason.SENDING, None
+    if get_sender_number(team) is None:
+        return WaitReason.NO_SENDER_NUMBER, None
+    now = get_current_time()
+    due_time = max(message.send_after, now)
+    if (window_time := get_next_window_time(due_time)) > due_time:
+        return WaitReason.OUTSIDE_WINDOW, window_time
+    if not is_reachable:
+        return WaitReason.GATEWAY_UNREACHABLE, None
+    if due_time == now:
+        return WaitReason.SENDING, None
+    is_first_delay = message.send_after <= message.queued_at + get_message_settings().send_delay
+    return WaitReason.SEND_DELAY if is_first_delay else WaitReason.RETRY_DELAY, due_time
+
+
+def build_message_response(
+    message: OutgoingMessage, parcel: Parcel, team: Team, *, is_outdated: bool, is_reachable: bool
+) -> MessageResponse:
+    wait_reason, send_at = explain_wait(message, team, is_reachable=is_reachable)
+    return MessageResponse(
+        id=message.id,
+        parcel_id=parcel.id,
+        event_id=message.event_id,
+        status=message.status,
+        owner_name=parcel.owner_name if message.owner_name is None else message.owner_name,
+        to_masked=mask_phone(message.to_phone or parcel.owner_phone),
+        body=message.body or render_message(message, parcel, team),
+        state=message.state,
+        error=message.error,
+        attempts=message.attempts,
+        created_at=message.created_at,
+        submitted_at=message.submitted_at,
+        wait_reason=wait_reason,
+        send_at=send_at,
+        is_outdated=is_outdated,
+        parcel=build_parcel_owner(parcel),
+    )
