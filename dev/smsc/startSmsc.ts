@@ -11,7 +11,13 @@ export const SMSC_CREDENTIALS = { systemId: 'skydure', password: 'skydure' };
 
 const STATUS_INVALID_PASSWORD = 0x0e;
 
-export type ReceivedMessage = { id: string; from: string; to: string; body: string; isLong: boolean };
+export type ReceivedMessage = {
+  id: string;
+  from: string;
+  to: string;
+  body: string;
+  isLong: boolean;
+};
 
 export type SmscOptions = {
   /** 0 takes a free port. The simulator listens on loopback only. */
@@ -28,6 +34,8 @@ export type Smsc = {
   /** Sends the submit responses and receipts that are on hold. */
   releaseHeld(): void;
   dropConnections(): void;
+  /** Forgets the behavior, and everything that is held or unacknowledged. */
+  reset(): void;
   stop(): Promise<void>;
 };
 
@@ -43,7 +51,7 @@ function readMessage(pdu: SubmitPdu): ReceivedMessage {
 
 /** Starts an SMS centre that speaks SMPP 3.4 and sends nothing to any phone. */
 export async function startSmsc(options: SmscOptions): Promise<Smsc> {
-  const receipts = createReceiptQueue(options.onReceiptAcknowledged);
+  let receipts = createReceiptQueue(options.onReceiptAcknowledged);
   const heldCalls: (() => void)[] = [];
   let behavior = structuredClone(DEFAULT_BEHAVIOR);
 
@@ -111,6 +119,12 @@ export async function startSmsc(options: SmscOptions): Promise<Smsc> {
     },
     releaseHeld: () => heldCalls.splice(0).forEach((call) => call()),
     dropConnections,
+    reset() {
+      dropConnections();
+      behavior = structuredClone(DEFAULT_BEHAVIOR);
+      heldCalls.length = 0;
+      receipts = createReceiptQueue(options.onReceiptAcknowledged);
+    },
     async stop() {
       dropConnections();
       await once(server.close(), 'close');

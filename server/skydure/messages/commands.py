@@ -1,5 +1,3 @@
-"""Server commands for a team's sender number."""
-
 import re
 
 import typer
@@ -34,12 +32,3 @@ def set_sender_number(admin_email: str, number: str) -> None:
         team = get_admin_team(session, admin_email)
         team.sender_number = digits
     typer.echo(f"{team.name} (team_id={team.id}) sends from {digits}.")
-
-
-@commands.command()
-def clear_sender_number(admin_email: str) -> None:
-    """Remove the sender number of the team of ADMIN_EMAIL."""
-    with open_transaction() as session:
-        team = get_admin_team(session, admin_email)
-        team.sender_number = None
-    typer.echo(f"{team.name} (team_id={team.id}) has no sender number of its own.")

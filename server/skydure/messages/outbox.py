@@ -64,7 +64,7 @@ def count_messages(session: Session, *, caller: Caller, query: OutboxFilter) -> 
         .where(OutgoingMessage.state.in_(MessageState), *build_conditions(caller, query))
         .group_by(OutgoingMessage.state)
     )
-    return OutboxCounts(**dict.fromkeys(MessageState, 0) | {state: count for state, count in rows})
+    return OutboxCounts(**dict.fromkeys(MessageState, 0) | dict(rows.all()))
 
 
 def list_messages(session: Session, *, caller: Caller, query: OutboxQuery) -> OutboxPage:

@@ -27,8 +27,10 @@ class GatewayStep(bootsteps.StartStopStep):
     def include_if(self, parent: Any) -> bool:  # noqa: ANN401
         return MESSAGES_QUEUE in parent.app.amqp.queues.consume_from
 
-    def create(self, parent: object) -> GatewayRunner:
-        return create_gateway_runner(SmppSettings())
+    def start(self, parent: object) -> None:
+        # StartStopStep stops this attribute when the worker shuts down.
+        self.obj = create_gateway_runner(SmppSettings())
+        self.obj.start()
 
 
 @celery_app.task

@@ -44,7 +44,8 @@ class SmppGateway:
         self.settings = settings
         self.handle_receipt = handle_receipt
         converts_ids = settings.smpp_receipt_id_format == "decimal"
-        self.submit_id_base, self.receipt_id_base = (16, 10) if converts_ids else (None, None)
+        self.submit_id_base = 16 if converts_ids else None
+        self.receipt_id_base = 10 if converts_ids else None
         self.client = SmppClient(
             host=settings.smpp_host,
             port=settings.smpp_port,
