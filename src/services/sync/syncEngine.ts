@@ -1,0 +1,108 @@
+import type { Unsubscribe } from '../../types/subscription';
+import { ApiError, isConnectionError } from '../api/apiError';
+import type { LiveEvent } from '../live/liveUpdates';
+import { MemberData, type MemberDataOptions } from './memberData';
+import { createParcelActions, type ParcelActions } from './parcelActions';
+import { createScheduler } from './scheduler';
+import { createSyncTasks, type SyncTasks } from './syncTasks';
+import { createThrottle } from './throttle';
+
+export type SyncEngine = SyncTasks & {
+  data: MemberData;
+  /** Loads the project from storage, pulls it, and keeps it live until the result is called. */
+  observeProject(projectId: string): Unsubscribe;
+  createActions(projectId: string): ParcelActions;
+  handleLiveEvent(event: LiveEvent): void;
+  stop(): void;
+};
+
+// A busy project signals many times a second, to every phone of the team.
+const OPEN_PROJECT_INTERVAL_MS = 1000;
+const PROJECT_LIST_INTERVAL_MS = 3000;
+const OTHER_PROJECT_INTERVAL_MS = 30_000;
+
+export function createSyncEngine(options: MemberDataOptions): SyncEngine {
+  const data = new MemberData(options);
+  const { adapters, queue, statusStore } = data;
+  const throttle = createThrottle();
+  const scheduler = createScheduler({
+    onBusy: () => statusStore.setState({ isSyncing: true }),
+    onTaskError: handleError,
+    onIdle: handleIdle,
+  });
+  const tasks = createSyncTasks(data, scheduler, refreshProjectsSoon);
+  let lastOpenedProjectId: string | null = null;
+
+  function handleError(error: unknown): void {
+    if (error instanceof ApiError) statusStore.setState({ isOnline: !isConnectionError(error) });
+    else adapters.crashReporter.reportError(error);
+  }
+
+  function handleIdle(hasFailedTasks: boolean): void {
+    statusStore.setState({ isSyncing: false });
+    unloadUnusedProjects();
+    if (hasFailedTasks || !statusStore.getState().isOnline) return;
+    const lastSyncAtMs = adapters.clock.now();
+    statusStore.setState({ lastSyncAtMs });
+    void data.saveRecord('lastSyncAtMs', lastSyncAtMs);
+  }
+
+  /** An admin's device can store more projects than fit in memory. */
+  function unloadUnusedProjects(): void {
+    const usedIds = queue.store.getState().pendingEntries.map(({ projectId }) => projectId);
+    for (const [projectId, parcels] of data.parcelsByProjectId) {
+      const isUsed = projectId === lastOpenedProjectId || usedIds.includes(projectId);
+      if (!isUsed && parcels.observerCount === 0 && parcels.isLoaded()) parcels.unload();
+    }
+  }
+
+  function refreshProjectsSoon(): void {
+    throttle.run('projects', PROJECT_LIST_INTERVAL_MS, tasks.refreshProjects);
+  }
+
+  function pullParcelsSoon(projectId: string): void {
+    if (data.getProjectParcels(projectId).observerCount > 0) {
+      throttle.run(`open:${projectId}`, OPEN_PROJECT_INTERVAL_MS, () =>
+        tasks.pullParcels(projectId),
+      );
+    } else {
+      throttle.run(projectId, OTHER_PROJECT_INTERVAL_MS, () => tasks.pullIfKept(projectId));
+    }
+  }
+
+  data.open().catch(handleError);
+
+  return {
+    ...tasks,
+    data,
+
+    observeProject(projectId) {
+      const parcels = data.getProjectParcels(projectId);
+      lastOpenedProjectId = projectId;
+      parcels.observerCount += 1;
+      if (parcels.observerCount === 1) {
+        // The stored copy must not wait for a request that is in flight.
+        parcels.load().catch((error: unknown) => parcels.publishError(error));
+        void tasks.pullParcels(projectId);
+      }
+      return () => {
+        parcels.observerCount -= 1;
+      };
+    },
+
+    createActions: (projectId) => createParcelActions(data, projectId, tasks.flushQueue),
+
+    handleLiveEvent({ type, projectId }) {
+      if (type === 'ready' || type === 'team') void tasks.syncAll();
+      if (type === 'project') void tasks.refreshProjects();
+      if (type === 'parcels') refreshProjectsSoon();
+      if (projectId && (type === 'parcels' || type === 'project')) pullParcelsSoon(projectId);
+    },
+
+    stop() {
+      scheduler.stop();
+      throttle.cancelAll();
+      data.close();
+    },
+  };
+}

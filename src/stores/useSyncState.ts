@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+
+import type { SyncStatus } from '../services/sync/memberData';
+import type { QueueState } from '../services/sync/queue';
+import { useSyncEngine } from './useSyncEngine';
+
+export type SyncState = SyncStatus &
+  QueueState & {
+    pendingCount: number;
+    issueCount: number;
+    syncNow(): Promise<void>;
+    dismissIssue(itemId: string): Promise<void>;
+  };
+
+export function useSyncState(): SyncState {
+  const { data, syncAll } = useSyncEngine();
+  const queueState = useStore(data.queue.store);
+  return {
+    ...useStore(data.statusStore),
+    ...queueState,
+    pendingCount: queueState.pendingEntries.length,
+    issueCount: queueState.issueEntries.length + queueState.unreadableIds.length,
+    syncNow: syncAll,
+    dismissIssue: data.queue.dismiss,
+  };
+}
