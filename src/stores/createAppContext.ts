@@ -5,6 +5,7 @@ import { type ApiClient, createAnonymousClient, createApiClient } from '../servi
 import { createFileUploader, type FileUploader } from '../services/api/upload';
 import { createLiveUpdates, type LiveUpdates } from '../services/live/liveUpdates';
 import { createSessionService, type SessionService } from '../services/session/sessionService';
+import { createSyncService, type SyncService } from '../services/sync/syncService';
 import type { AppConfig } from '../types/config';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
@@ -18,6 +19,7 @@ export type AppContext = {
   uploadFile: FileUploader;
   session: SessionService;
   live: LiveUpdates;
+  sync: SyncService;
   queryClient: QueryClient;
   networkStore: NetworkStore;
   preferencesStore: PreferencesStore;
@@ -47,6 +49,7 @@ export function createAppContext(adapters: Adapters, config: AppConfig): AppCont
     uploadFile: createFileUploader({ apiUrl, files, tokens: session }),
     session,
     live,
+    sync: createSyncService({ adapters, api, session, live }),
     queryClient: createQueryClient(),
     networkStore: createNetworkStore(),
     preferencesStore: createPreferencesStore(adapters),

@@ -30,6 +30,7 @@ export function startAppContext(context: AppContext): Unsubscribe {
   }
 
   const unsubscribers = [
+    context.sync.start(),
     trackNetwork(networkStore, adapters.network),
     session.store.subscribe(({ member }, { member: previousMember }) => {
       if (getMembershipKey(member) !== getMembershipKey(previousMember)) {

@@ -1,9 +1,10 @@
 import type { components } from './api.generated';
 
+export type { ParcelStatus } from './status';
+
 type Schemas = components['schemas'];
 
 export type Parcel = Schemas['ParcelResponse'];
-export type ParcelStatus = Schemas['ParcelStatus'];
 export type ParcelPage = Schemas['ParcelDeltaResponse'];
 export type StatusEvent = Schemas['StatusEventResponse'];
 

@@ -25,7 +25,8 @@ export const settings = {
     dismissItem: '{{label}} 확인',
     dismissAll: '모두 확인',
     unreadableTitle: '읽을 수 없는 변경',
-    unreadable: '기기에 저장된 내용이 손상되어 보내지 못했습니다. 최근에 바꾼 필지를 확인해 주세요.',
+    unreadable:
+      '기기에 저장된 내용이 손상되어 보내지 못했습니다. 최근에 바꾼 필지를 확인해 주세요.',
   },
   reasons: {
     higherStatus: '다른 사람이 이미 더 진행한 필지여서 그 상태를 유지합니다.',

@@ -35,7 +35,11 @@ export class ParcelCache {
     const previousParcel = this.getParcel(parcel.id);
     const geometryJson = JSON.stringify(parcel.geometry);
     this.removedIds.delete(parcel.id);
-    if (previousChunk && previousParcel && JSON.stringify(previousParcel.geometry) === geometryJson) {
+    if (
+      previousChunk &&
+      previousParcel &&
+      JSON.stringify(previousParcel.geometry) === geometryJson
+    ) {
       previousChunk.parcels.set(parcel.id, { ...parcel, geometry: previousParcel.geometry });
       previousChunk.hasUnsavedAttributes = true;
       return;

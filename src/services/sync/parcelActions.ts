@@ -38,7 +38,10 @@ export function createParcelActions(
     );
   }
 
-  async function enqueueChange(parcelId: string, createChange: CreateChange): Promise<ActionResult> {
+  async function enqueueChange(
+    parcelId: string,
+    createChange: CreateChange,
+  ): Promise<ActionResult> {
     const replica = await data.getProjectParcels(projectId).load();
     const parcel = replica.view.getParcel(parcelId);
     const nowMs = adapters.clock.now();

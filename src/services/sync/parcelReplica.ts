@@ -81,7 +81,8 @@ export class ParcelReplica {
 
   /** A parcel with pending changes stays visible until they have their results. */
   private removeParcel(parcelId: string): void {
-    if (this.options.queue.getPendingItems(parcelId).length > 0) this.cache.removedIds.add(parcelId);
+    if (this.options.queue.getPendingItems(parcelId).length > 0)
+      this.cache.removedIds.add(parcelId);
     else this.cache.deleteParcel(parcelId);
     this.updateDisplayedParcel(parcelId);
   }

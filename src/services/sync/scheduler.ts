@@ -107,7 +107,9 @@ export function createScheduler(listeners: SchedulerListeners): Scheduler {
 
   return {
     requestTask: (task) =>
-      new Promise((resolve) => (isStopped ? resolve() : addRequest({ task, resolvers: [resolve] }))),
+      new Promise((resolve) =>
+        isStopped ? resolve() : addRequest({ task, resolvers: [resolve] }),
+      ),
 
     retryNow() {
       retryCount = 0;
