@@ -1,14 +1,13 @@
 import type { Bounds } from '../../../src/types/geometry';
 
-// The same bent, rotated rows as dev/seed/parcel_rows.py, so sample parcels lie between the roads.
+// The same rotated grid as dev/seed/parcel_rows.py, so that sample parcels lie between the roads.
 const ORIGIN = { lat: 35.79497353, lng: 126.84593157 };
-const ROTATION_RADIANS = (14 * Math.PI) / 180;
-const STRIP_LENGTH_M = 96;
-const ROAD_WIDTH_M = 12;
-const BLOCK_HEIGHT_M = 2 * STRIP_LENGTH_M + ROAD_WIDTH_M;
-const PADDY_WIDTH_M = 38;
-const BANK_WIDTH_M = 1.6;
-const MAX_BEND_M = 40;
+// EPSG:5174's north is 0.09 degrees west of true north here.
+const ROTATION_RADIANS = (14.09 * Math.PI) / 180;
+const COLUMN_PITCH_M = 40;
+const ROW_PITCH_M = 88;
+const CELL_WIDTH_M = 38;
+const CELL_LENGTH_M = 80;
 
 const METERS_PER_DEGREE = { lat: 110_955, lng: 90_395 };
 /** Beyond this a paddy is under a pixel wide, so the pattern is enlarged to remain a texture. */
@@ -21,23 +20,18 @@ function hashCell(column: number, row: number): number {
   return Math.abs(Math.sin(column * 127.1 + row * 311.7) * 43_758.5453) % 1;
 }
 
-function tracePaddy(
-  context: CanvasRenderingContext2D,
-  column: number,
-  row: number,
-  south: number,
-): void {
-  const getEdge = (index: number): number => (index + 0.6 * hashCell(index, row)) * PADDY_WIDTH_M;
-  const west = getEdge(column) + BANK_WIDTH_M;
-  const east = getEdge(column + 1);
-  const rowEdges = [south + BANK_WIDTH_M, south + STRIP_LENGTH_M / 2, south + STRIP_LENGTH_M];
-  const outline = [
-    ...rowEdges.map((y) => ({ x: west, y })),
-    ...rowEdges.reverse().map((y) => ({ x: east, y })),
-  ];
-  context.beginPath();
-  for (const { x, y } of outline) {
-    context.lineTo(x + 9 * Math.sin(y / 130), y + 14 * Math.sin(x / 170));
+function paintCell(context: CanvasRenderingContext2D, column: number, row: number): void {
+  const x = column * COLUMN_PITCH_M;
+  const y = row * ROW_PITCH_M;
+  const pickColor = (seed: number): string =>
+    CROP_COLORS[Math.floor(hashCell(column + seed, row) * CROP_COLORS.length)]!;
+  context.fillStyle = pickColor(0);
+  context.fillRect(x, y, CELL_WIDTH_M, CELL_LENGTH_M);
+
+  const division = hashCell(row, column);
+  if (division > 0.35 && division < 0.6) {
+    context.fillStyle = pickColor(0.5);
+    context.fillRect(x, y, CELL_WIDTH_M, CELL_LENGTH_M * division);
   }
 }
 
@@ -59,16 +53,11 @@ export function paintFarmland(canvas: HTMLCanvasElement, bounds: Bounds): void {
 
   const tileCenter = new DOMPoint(canvas.width / 2, canvas.height / 2);
   const { x, y } = context.getTransform().inverse().transformPoint(tileCenter);
-  const radius = Math.hypot(width, height) / 2 + MAX_BEND_M;
-  const firstColumn = Math.floor((x - radius) / PADDY_WIDTH_M) - 1;
-  const firstRow = 2 * Math.floor((y - radius) / BLOCK_HEIGHT_M);
-
-  for (let row = firstRow; (row - 1) * (BLOCK_HEIGHT_M / 2) < y + radius; row++) {
-    const south = Math.floor(row / 2) * BLOCK_HEIGHT_M + (row & 1) * STRIP_LENGTH_M;
-    for (let column = firstColumn; column * PADDY_WIDTH_M < x + radius; column++) {
-      tracePaddy(context, column, row, south);
-      context.fillStyle = CROP_COLORS[Math.floor(hashCell(row, column) * CROP_COLORS.length)]!;
-      context.fill();
+  const radius = Math.hypot(width, height) / 2;
+  const firstColumn = Math.floor((x - radius) / COLUMN_PITCH_M);
+  for (let row = Math.floor((y - radius) / ROW_PITCH_M); row * ROW_PITCH_M < y + radius; row++) {
+    for (let column = firstColumn; column * COLUMN_PITCH_M < x + radius; column++) {
+      paintCell(context, column, row);
     }
   }
 }
