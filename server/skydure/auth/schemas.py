@@ -5,10 +5,12 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from skydure.auth.passwords import MAX_PASSWORD_LENGTH
+from skydure.mail.models import MAX_EMAIL_LENGTH
 from skydure.schemas import Id, Name, Schema
-from skydure.teams.models import MAX_EMAIL_LENGTH, Role
+from skydure.teams.models import Role
 
 MAX_TOKEN_LENGTH = 512
+MAX_CODE_LENGTH = 32
 
 Email = Annotated[
     EmailStr, StringConstraints(max_length=MAX_EMAIL_LENGTH), AfterValidator(str.lower)
@@ -19,6 +21,7 @@ Password = Annotated[
     StringConstraints(max_length=MAX_PASSWORD_LENGTH),
     AfterValidator(partial(unicodedata.normalize, "NFC")),
 ]
+Code = Annotated[str, StringConstraints(max_length=MAX_CODE_LENGTH)]
 
 
 class LoginRequest(Schema):
@@ -28,6 +31,18 @@ class LoginRequest(Schema):
 
 class SignupRequest(LoginRequest):
     display_name: Name
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class PasswordResetConfirmation(LoginRequest):
+    code: Code
+
+
+class AccountDeletionRequest(Schema):
+    password: Password
 
 
 class RefreshTokenRequest(Schema):

@@ -2,6 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from skydure.auth import rate_limits
 from skydure.auth.errors import EmailTakenError, InvalidCredentialsError
 from skydure.auth.passwords import hash_password, validate_password, verify_password
 from skydure.auth.schemas import LoginRequest, SignupRequest
@@ -29,8 +30,10 @@ def create_account(session: Session, *, request: SignupRequest) -> Member:
 
 def verify_credentials(session: Session, *, request: LoginRequest) -> Member:
     """Accepts a deactivated member, who can still leave the team or delete the account."""
+    rate_limits.count_password_attempt(request.email)
     member = find_member_by_email(session, request.email)
     is_verified = verify_password(request.password, member.password_hash if member else None)
     if member is None or not is_verified:
         raise InvalidCredentialsError("email or password is incorrect.")
+    rate_limits.clear_password_attempts(request.email)
     return member

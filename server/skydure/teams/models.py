@@ -1,13 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, String
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import JSON, ForeignKey, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from skydure.auth.models import MailedCode
 from skydure.columns import TABLE_OPTIONS, Base, CreatedAt, RandomId
+from skydure.mail.models import MAX_EMAIL_LENGTH, OutgoingMail
 from skydure.schemas import MAX_NAME_LENGTH
-
-MAX_EMAIL_LENGTH = 254
 
 
 class Role(StrEnum):
@@ -65,3 +65,25 @@ class FormerWorkTeamMembership(Base):
     member_id: Mapped[int] = mapped_column(ForeignKey("members.id"), primary_key=True)
     # No foreign key: the row outlives its work team.
     work_team_id: Mapped[int] = mapped_column(primary_key=True)
+
+
+class Invitation(MailedCode, Base):
+    __tablename__ = "invitations"
+    __table_args__ = (UniqueConstraint("email", "team_id"), TABLE_OPTIONS)
+
+    id: Mapped[RandomId]
+    team_id: Mapped[int] = mapped_column(ForeignKey("teams.id"))
+    email: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH))
+    role: Mapped[Role]
+    work_team_id: Mapped[int | None] = mapped_column(
+        ForeignKey("work_teams.id", ondelete="SET NULL")
+    )
+    project_ids: Mapped[list[int]] = mapped_column(JSON)
+    mail_id: Mapped[int | None] = mapped_column(
+        ForeignKey("outgoing_mails.id", ondelete="SET NULL")
+    )
+    created_at: Mapped[CreatedAt]
+
+    mail: Mapped[OutgoingMail | None] = relationship(
+        cascade="all, delete-orphan", single_parent=True
+    )

@@ -1,3 +1,5 @@
+from collections.abc import Sequence
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -12,3 +14,8 @@ def get_work_team(session: Session, *, team_id: int, work_team_id: int) -> WorkT
     if work_team is None:
         raise NotFoundError(f"work_team_id={work_team_id} does not exist.")
     return work_team
+
+
+def list_work_teams(session: Session, *, team_id: int) -> Sequence[WorkTeam]:
+    statement = select(WorkTeam).filter_by(team_id=team_id).order_by(WorkTeam.created_at)
+    return session.scalars(statement).all()
