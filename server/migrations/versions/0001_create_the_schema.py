@@ -38,6 +38,45 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("recipient", sa.String(length=254), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("state", sa.Enum("queued", "sent", "failed", name="mailstate"), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_expires_at"), "outgoing_mails", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_recipient"), "outgoing_mails", ["recipient"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_state_next_attempt_at"),
+        "outgoing_mails",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("email"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_password_resets_expires_at"), "password_resets", ["expires_at"], unique=False
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("name", sa.String(length=50), nullable=False),
@@ -58,6 +97,40 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("team_id", sa.BigInteger(), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column(
+            "role", sa.Enum("admin", "operator", "collaborator", name="role"), nullable=False
+        ),
+        sa.Column("work_team_id", sa.BigInteger(), nullable=True),
+        sa.Column("project_ids", sa.JSON(), nullable=False),
+        sa.Column("mail_id", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mail_id"],
+            ["outgoing_mails.id"],
+            name=op.f("fk_invitations_mail_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_invitations_team_id")),
+        sa.ForeignKeyConstraint(
+            ["work_team_id"],
+            ["work_teams.id"],
+            name=op.f("fk_invitations_work_team_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", "team_id", name=op.f("uq_invitations_email_team_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_invitations_expires_at"), "invitations", ["expires_at"], unique=False)
     op.create_table(
         "members",
         sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),

@@ -1,3 +1,4 @@
+from celery import Celery
 from sqlalchemy import delete
 
 from skydure.auth.models import PasswordReset, RefreshTokenChain
@@ -21,6 +22,8 @@ def delete_expired_rows() -> None:
             session.execute(statement)
 
 
-celery_app.add_periodic_task(
-    CLEANUP_INTERVAL_SECONDS, delete_expired_rows.s(), expires=CLEANUP_INTERVAL_SECONDS
-)
+@celery_app.on_after_finalize.connect
+def schedule_cleanup(sender: Celery, **_: object) -> None:
+    sender.add_periodic_task(
+        CLEANUP_INTERVAL_SECONDS, delete_expired_rows.s(), expires=CLEANUP_INTERVAL_SECONDS
+    )

@@ -1,3 +1,5 @@
+from celery import Celery
+
 from skydure.celery_app import celery_app
 from skydure.mail.delivery import deliver_due_mails
 
@@ -9,6 +11,8 @@ def deliver_mails() -> None:
     deliver_due_mails()
 
 
-celery_app.add_periodic_task(
-    SWEEP_INTERVAL_SECONDS, deliver_mails.s(), expires=SWEEP_INTERVAL_SECONDS
-)
+@celery_app.on_after_finalize.connect
+def schedule_mail_sweep(sender: Celery, **_: object) -> None:
+    sender.add_periodic_task(
+        SWEEP_INTERVAL_SECONDS, deliver_mails.s(), expires=SWEEP_INTERVAL_SECONDS
+    )

@@ -1,6 +1,5 @@
 import email
 import email.policy
-import socket
 import ssl
 
 import pytest
@@ -10,8 +9,7 @@ from aiosmtpd.smtp import AuthResult
 
 from skydure.mail import smtp
 from skydure.mail.settings import MailSettings
-
-HOST = "127.0.0.1"
+from tests.processes import LOOPBACK_HOST, find_free_port
 
 
 class MailSink:
@@ -40,10 +38,11 @@ class MailSink:
 @pytest.fixture
 def mail_settings(monkeypatch):
     """Points the server at a free loopback port."""
-    with socket.create_server((HOST, 0)) as probe:
-        port = probe.getsockname()[1]
     settings = MailSettings(
-        smtp_host=HOST, smtp_port=port, smtp_tls="none", mail_from="하늘두레 <no-reply@example.com>"
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=find_free_port(),
+        smtp_tls="none",
+        mail_from="하늘두레 <no-reply@example.com>",
     )
     monkeypatch.setattr(smtp, "get_mail_settings", lambda: settings)
     return settings
@@ -54,7 +53,7 @@ def start_sink(mail_settings, request):
     def start_controller(**options):
         sink = MailSink()
         controller = Controller(
-            sink, HOST, mail_settings.smtp_port, authenticator=sink.record_login, **options
+            sink, LOOPBACK_HOST, mail_settings.smtp_port, authenticator=sink.record_login, **options
         )
         controller.start()
         request.addfinalizer(controller.stop)
@@ -68,7 +67,7 @@ def tls_context(monkeypatch):
     """A server context whose certificate the mail client trusts."""
     authority = trustme.CA()
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    authority.issue_cert(HOST).configure_cert(context)
+    authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
     with authority.cert_pem.tempfile() as authority_path:
         monkeypatch.setenv("SSL_CERT_FILE", authority_path)
         yield context

@@ -149,6 +149,8 @@ def test_mail_waits_if_the_server_lacks_starttls(
 
 
 def test_beat_schedules_the_sweep_and_the_cleanups():
+    celery_app.finalize()
+
     assert {entry["task"] for entry in celery_app.conf.beat_schedule.values()} >= {
         "skydure.auth.tasks.delete_expired_rows",
         "skydure.mail.tasks.deliver_mails",
