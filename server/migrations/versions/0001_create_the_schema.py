@@ -449,6 +449,7 @@ def upgrade() -> None:
         sa.Column("member_id", sa.BigInteger(), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("notifies", sa.Boolean(), server_default="1", nullable=False),
         sa.Column("applied", sa.Boolean(), server_default="1", nullable=False),
         sa.Column("undone", sa.Boolean(), server_default="0", nullable=False),

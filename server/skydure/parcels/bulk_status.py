@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
@@ -10,8 +10,7 @@ from skydure.clock import get_current_time
 from skydure.messages.models import MessageTemplate
 from skydure.messages.outgoing import cancel_messages_above
 from skydure.parcels.errors import DuplicateIdError
-from skydure.parcels.events import record_events
-from skydure.parcels.history import Event
+from skydure.parcels.events import record_bulk_events
 from skydure.parcels.models import Parcel, StatusEvent
 from skydure.parcels.schemas import (
     BulkChangeResponse,
@@ -89,27 +88,28 @@ def move_parcels(
     is_selected: ColumnElement[bool],
 ) -> int:
     now = get_current_time()
-    conditions = (is_selected, build_moving_condition(request))
-    rows = session.connection().execute(select(Parcel.id, Parcel.status).where(*conditions))
+    is_moving = and_(is_selected, build_moving_condition(request))
     is_forward = request.direction is Direction.FORWARD
-    events = [
-        Event(
-            id=request.id,
-            parcel_id=parcel_id,
-            from_status=status,
-            to_status=request.to_status,
-            member_id=caller.member_id,
-            at=now,
-            synced_at=now,
-            notifies=is_forward,
-        )
-        for parcel_id, status in rows.all()
-    ]
-    if not events:
+    moved_count = record_bulk_events(
+        session,
+        project=project,
+        condition=is_moving,
+        event_id=request.id,
+        to_status=request.to_status,
+        member_id=caller.member_id,
+        at=now,
+        notifies=is_forward,
+    )
+    if moved_count == 0:
         return 0
+    if not is_forward:
+        moved_ids = session.scalars(select(Parcel.id).where(is_moving)).all()
+        cancel_messages_above(
+            session, project=project, parcel_ids=moved_ids, status=request.to_status
+        )
     session.connection().execute(
         update(Parcel)
-        .where(*conditions)
+        .where(is_moving)
         .values(
             status=request.to_status,
             updated_at=now,
@@ -118,10 +118,4 @@ def move_parcels(
             revision=increment_revision(session, project),
         )
     )
-    record_events(session, project=project, events=events)
-    if not is_forward:
-        moved_ids = [event.parcel_id for event in events]
-        cancel_messages_above(
-            session, project=project, parcel_ids=moved_ids, status=request.to_status
-        )
-    return len(events)
+    return moved_count

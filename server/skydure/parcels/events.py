@@ -3,13 +3,15 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import fields
+from datetime import datetime
 
-from sqlalchemy import insert, select
+from sqlalchemy import ColumnElement, and_, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from skydure.messages.outgoing import MessageEvent, create_messages
 from skydure.parcels.history import Event
-from skydure.parcels.models import StatusEvent
+from skydure.parcels.models import Parcel, StatusEvent
+from skydure.parcels.status import ParcelStatus
 from skydure.projects.models import Project
 
 EVENT_FIELD_NAMES = [field.name for field in fields(Event)]
@@ -22,22 +24,65 @@ def record_events(session: Session, *, project: Project, events: Sequence[Event]
     """
     if not events:
         return
+    names = [*EVENT_FIELD_NAMES, "occurred_at"]
+    is_new = build_new_event_condition(session, project)
     session.connection().execute(
         insert(StatusEvent).values(project_id=project.id),
-        [{name: getattr(event, name) for name in EVENT_FIELD_NAMES} for event in events],
+        [{name: getattr(event, name) for name in names} for event in events],
     )
-    message_events = [
-        MessageEvent(
-            event_id=event.id,
-            parcel_id=event.parcel_id,
-            status=event.to_status,
-            occurred_at=event.plausible_time,
+    create_event_messages(session, project, is_new)
+
+
+def record_bulk_events(
+    session: Session,
+    *,
+    project: Project,
+    condition: ColumnElement[bool],
+    event_id: str,
+    to_status: ParcelStatus,
+    member_id: int,
+    at: datetime,
+    notifies: bool,
+) -> int:
+    """Like record_events, for the parcels that match condition and still have their old status.
+
+    The rows never leave the database. Returns their number.
+    """
+    values = {
+        "id": event_id,
+        "project_id": project.id,
+        "to_status": to_status,
+        "member_id": member_id,
+        "notifies": notifies,
+        **dict.fromkeys(["at", "synced_at", "occurred_at"], at),
+    }
+    constants = [literal(value, getattr(StatusEvent, name).type) for name, value in values.items()]
+    is_new = build_new_event_condition(session, project)
+    result = session.connection().execute(
+        insert(StatusEvent).from_select(
+            ["parcel_id", "from_status", *values],
+            select(Parcel.id, Parcel.status, *constants).where(condition),
         )
-        for event in events
-        if event.notifies
-    ]
-    if message_events:
-        create_messages(session, project=project, events=message_events)
+    )
+    create_event_messages(session, project, is_new)
+    return result.rowcount
+
+
+def build_new_event_condition(session: Session, project: Project) -> ColumnElement[bool]:
+    """Matches the events that the holder of the project's lock inserts from now on."""
+    last_sequence = session.scalar(select(func.max(StatusEvent.sequence))) or 0
+    return and_(StatusEvent.sequence > last_sequence, StatusEvent.project_id == project.id)
+
+
+def create_event_messages(session: Session, project: Project, is_new: ColumnElement[bool]) -> None:
+    rows = session.execute(
+        select(
+            StatusEvent.id, StatusEvent.parcel_id, StatusEvent.to_status, StatusEvent.occurred_at
+        )
+        .where(is_new, StatusEvent.notifies)
+        .order_by(StatusEvent.sequence)
+    )
+    create_messages(session, project=project, events=[MessageEvent(*row) for row in rows])
 
 
 def load_histories(session: Session, parcel_ids: Collection[int]) -> defaultdict[int, list[Event]]:

@@ -28,7 +28,7 @@ class Event:
         return self.from_status is not None and self.to_status.rank < self.from_status.rank
 
     @property
-    def plausible_time(self) -> datetime:
+    def occurred_at(self) -> datetime:
         return get_plausible_time(self.at, synced_at=self.synced_at)
 
 
@@ -43,6 +43,6 @@ def find_deciding_event(history: Iterable[Event]) -> Event | None:
 
 def is_overriding(event: Event, earlier_event: Event) -> bool:
     if event.to_status is earlier_event.to_status:
-        return event.plausible_time > earlier_event.plausible_time
+        return event.occurred_at > earlier_event.occurred_at
     is_higher = event.to_status.rank > earlier_event.to_status.rank
     return is_higher or (event.is_backward and event.applied)

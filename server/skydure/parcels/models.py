@@ -73,6 +73,8 @@ class StatusEvent(Base):
     # The device's time, which can be wrong.
     at: Mapped[datetime]
     synced_at: Mapped[CreatedAt]
+    # The same as at, or as synced_at if at is implausible.
+    occurred_at: Mapped[datetime]
     # True when the event raised the status, and so has a message if the template was enabled.
     notifies: Mapped[bool] = mapped_column(server_default="1")
     # False when the event lost a conflict.

@@ -104,7 +104,7 @@ class ProjectWriter:
         event = find_deciding_event(self.histories[parcel.id])
         previous_status = parcel.status
         parcel.status = event.to_status if event else ParcelStatus.RECEIVED
-        parcel.updated_at = event.plausible_time if event else self.synced_at
+        parcel.updated_at = event.occurred_at if event else self.synced_at
         parcel.updated_by = event.member_id if event else self.caller.member_id
         if parcel.status.rank < previous_status.rank:
             self.flush_events()
