@@ -22,6 +22,8 @@ export type Formatters = {
   formatFullDate(date: DateInput): string;
   /** "8.10 – 8.16" */
   formatDateRange(startDate: DateInput, endDate: DateInput): string;
+  /** "2027 여름 · 8.10 – 8.16" */
+  formatSchedule(project: { season: string; startDate: string; endDate: string }): string;
   /** "07:42" */
   formatTime(time: DateInput): string;
   /** "오늘 07:42", "어제 14:20" or "8.9 14:20" */
@@ -36,6 +38,10 @@ export function createFormatters(t: TFunction, getCurrentTime: () => number): Fo
   const formatPyeongValue = (areaM2: AreaM2): string => formatNumber(convertToPyeong(areaM2));
   const formatDate = (date: DateInput): string => dayjs(date).format(t('dates.shortFormat'));
   const formatTime = (time: DateInput): string => dayjs(time).format('HH:mm');
+
+  function formatDateRange(startDate: DateInput, endDate: DateInput): string {
+    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  }
 
   function formatRelativeDate(date: DateInput): string {
     const today = dayjs(getCurrentTime());
@@ -52,7 +58,9 @@ export function createFormatters(t: TFunction, getCurrentTime: () => number): Fo
     formatHectares: (areaM2) => `${formatNumber(convertToHectares(areaM2))} ha`,
     formatDate,
     formatFullDate: (date) => dayjs(date).format(t('dates.fullFormat')),
-    formatDateRange: (startDate, endDate) => `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatDateRange,
+    formatSchedule: ({ season, startDate, endDate }) =>
+      `${season} · ${formatDateRange(startDate, endDate)}`,
     formatTime,
     formatDateTime: (time) => `${formatRelativeDate(time)} ${formatTime(time)}`,
   };

@@ -22,6 +22,9 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// On iOS 26 a swipe anywhere goes back, which would take over the list's swipe and the lasso.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** A route that the member may not use is not registered, so nothing can navigate to it. */
 function renderRoutes(member: Member | null): ReactElement {
   if (!member) {
@@ -69,7 +72,5 @@ function renderRoutes(member: Member | null): ReactElement {
 type RootStackProps = { member: Member | null };
 
 export function RootStack({ member }: RootStackProps): ReactElement {
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>{renderRoutes(member)}</Stack.Navigator>
-  );
+  return <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{renderRoutes(member)}</Stack.Navigator>;
 }

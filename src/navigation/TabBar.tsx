@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -11,10 +11,18 @@ import type { ProjectTabParamList } from './routes';
 
 const TAB_ICONS = { Map: 'map', List: 'list', Dashboard: 'stats-chart', More: 'grid' } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  descriptors,
+  insets,
+  navigation,
+  state,
+}: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
+  // The parcel sheet takes the tab bar's position while it is open.
+  if (StyleSheet.flatten(focusedOptions?.tabBarStyle as ViewStyle)?.display === 'none') return null;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
