@@ -10,6 +10,7 @@ export type SyncState = SyncStatus &
     issueCount: number;
     syncNow(): Promise<void>;
     dismissIssue(itemId: string): Promise<void>;
+    dismissStorageFull(): void;
   };
 
 export function useSyncState(): SyncState {
@@ -22,5 +23,6 @@ export function useSyncState(): SyncState {
     issueCount: queueState.issueEntries.length + queueState.unreadableIds.length,
     syncNow: syncAll,
     dismissIssue: data.queue.dismiss,
+    dismissStorageFull: () => data.statusStore.setState({ isStorageFull: false }),
   };
 }

@@ -16,14 +16,14 @@ export const settings = {
     neverSynced: '아직 동기화하지 않았습니다',
     syncNow: '지금 동기화',
     offline: '지금은 서버에 연결할 수 없습니다. 연결되면 자동으로 동기화합니다.',
-    showAll: '{{count, number}}건 모두 보기',
+    showMore: '더 보기 ({{count, number}}건 남음)',
   },
   changes: { undo: '되돌리기', note: '메모: {{note}}', noteRemoved: '메모 삭제' },
   issues: {
-    title: '확인이 필요한 변경',
+    title: '확인이 필요한 변경 {{count, number}}건',
     dismiss: '확인',
     dismissItem: '{{label}} 확인',
-    dismissAll: '모두 확인',
+    dismissListed: '위 {{count, number}}건 모두 확인',
     unreadableTitle: '읽을 수 없는 변경',
     unreadable:
       '기기에 저장된 내용이 손상되어 보내지 못했습니다. 최근에 바꾼 필지를 확인해 주세요.',

@@ -3,6 +3,9 @@ import { isOwnParcel } from '../../domain/status';
 import type { DisplayedParcel, ParcelShape, Progress } from '../../types/parcel';
 import type { Member } from '../../types/session';
 
+/** A position in a view's change log. */
+export type SnapshotVersion = { changeLog: readonly string[]; length: number };
+
 export type ParcelSnapshot = {
   /** Keeps its identity until a parcel is added or removed, or a `ParcelShape` field changes. */
   shapes: readonly ParcelShape[];
@@ -10,8 +13,12 @@ export type ParcelSnapshot = {
   getParcel(parcelId: string): DisplayedParcel | undefined;
   progress: Progress;
   ownProgress: Progress;
+  version: SnapshotVersion;
+  /** The parcels changed since an earlier snapshot; null if the log no longer reaches that far. */
+  getChangedIds(since: SnapshotVersion): readonly string[] | null;
 };
 
+const MAX_CHANGE_LOG_LENGTH = 500;
 const SHAPE_FIELDS = [
   'geometry',
   'displayLabel',
@@ -27,6 +34,7 @@ export class ParcelView {
   private readonly tally = createTally();
   private readonly ownTally = createTally();
   private shapes: readonly ParcelShape[] | null = null;
+  private changeLog: string[] = [];
   private snapshot: ParcelSnapshot | null = null;
 
   constructor(private readonly member: Member) {}
@@ -44,6 +52,7 @@ export class ParcelView {
     const previous = this.parcels.get(parcelId);
     if (previous === parcel) return;
     this.snapshot = null;
+    if (this.changeLog.push(parcelId) > MAX_CHANGE_LOG_LENGTH) this.changeLog = [];
     if (previous) this.countParcel(previous, -1);
     if (parcel) {
       this.countParcel(parcel, 1);
@@ -58,11 +67,16 @@ export class ParcelView {
 
   getSnapshot(): ParcelSnapshot {
     this.shapes ??= [...this.parcels.values()];
+    const { changeLog } = this;
+    const { length } = changeLog;
     this.snapshot ??= {
       shapes: this.shapes,
       getParcel: (parcelId) => this.parcels.get(parcelId),
       progress: summarizeTally(this.tally),
       ownProgress: summarizeTally(this.ownTally),
+      version: { changeLog, length },
+      getChangedIds: (since) =>
+        since.changeLog === changeLog ? [...new Set(changeLog.slice(since.length, length))] : null,
     };
     return this.snapshot;
   }

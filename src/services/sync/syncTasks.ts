@@ -35,6 +35,10 @@ export function createSyncTasks(
     return scheduler.requestTask({ ...task, run: () => data.open().then(task.run) });
   }
 
+  function hasPendingEntries(): boolean {
+    return queue.store.getState().pendingEntries.length > 0;
+  }
+
   function isProjectOpen(projectId: string): boolean {
     return (data.parcelsByProjectId.get(projectId)?.observerCount ?? 0) > 0;
   }
@@ -47,9 +51,11 @@ export function createSyncTasks(
     return requestTask({
       key: 'flush',
       getPriority: () => PRIORITIES.flush,
-      onError: (flushError) => statusStore.setState({ flushError }),
+      onError(flushError) {
+        if (hasPendingEntries()) statusStore.setState({ flushError });
+      },
       async run() {
-        if (queue.store.getState().pendingEntries.length === 0) return DONE;
+        if (!hasPendingEntries()) return DONE;
         const result = await flushQueueBatch(data);
         statusStore.setState({ isOnline: true, flushError: null });
         onFlushed();
