@@ -81,6 +81,7 @@ export const auth: Catalog<typeof source> = {
     unsentTitle: '{{count, number}} changes have not been sent',
     unsentTitle_one: '1 change has not been sent',
     unsentMessage: 'If you go on, this work is not recorded and the farm owners get no text.',
+    syncNow: 'Sync now',
     leave: 'Leave team',
     leaveDescription: 'Keep your account and join another team',
     leaveTitle: 'Leave the team?',

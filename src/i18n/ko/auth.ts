@@ -78,6 +78,7 @@ export const auth = {
     deactivated: '사용 중지',
     unsentTitle: '아직 보내지 못한 변경 {{count, number}}건',
     unsentMessage: '계속하면 이 변경은 반영되지 않고 농가에 문자도 가지 않습니다.',
+    syncNow: '지금 동기화',
     leave: '방제단 나가기',
     leaveDescription: '계정은 남고, 다른 방제단에 들어갈 수 있습니다',
     leaveTitle: '방제단을 나갈까요?',
