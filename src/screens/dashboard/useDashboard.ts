@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { createTally, summarizeTally } from '../../domain/progress';
+import { isConnectionError } from '../../services/api/apiError';
+import { useDirectory } from '../../stores/useDirectory';
+import { useIsLive } from '../../stores/useLiveUpdates';
+import { useProject } from '../../stores/useProjects';
+import { useSyncState } from '../../stores/useSyncState';
+import type { ProjectProgress } from '../../types/dashboard';
+import type { Progress } from '../../types/parcel';
+import { type DashboardQuery, useDashboardQuery } from './useDashboardQuery';
+
+export type ConnectionState = 'live' | 'connecting' | 'offline';
+
+export type DashboardModel = {
+  title: string;
+  query: DashboardQuery;
+  /** The figures of the selected work team in every project. */
+  workTeamQuery: DashboardQuery;
+  project: ProjectProgress | undefined;
+  /** Of the selected work team, or else of the whole project. */
+  progress: Progress | undefined;
+  connectionState: ConnectionState;
+  workTeamId: string | null;
+  setWorkTeamId(workTeamId: string | null): void;
+  refresh: { isRefreshing: boolean; onRefresh(): void };
+};
+
+const EMPTY_PROGRESS = summarizeTally(createTally());
+
+export function useDashboard(projectId: string): DashboardModel {
+  const [chosenWorkTeamId, setWorkTeamId] = useState<string | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { workTeams } = useDirectory();
+  // The filter lapses if its work team is deleted.
+  const workTeamId = workTeams.find(({ id }) => id === chosenWorkTeamId)?.id ?? null;
+  const query = useDashboardQuery({ projectId });
+  const workTeamQuery = useDashboardQuery(workTeamId === null ? null : { teamId: workTeamId });
+  const listedProject = useProject(projectId);
+  const isLive = useIsLive();
+  const { isOnline } = useSyncState();
+  const project = query.data?.projects[0];
+
+  function getProgress(): Progress | undefined {
+    if (!project || workTeamId === null) return project;
+    return project.workTeams.find(({ id }) => id === workTeamId) ?? EMPTY_PROGRESS;
+  }
+
+  function getConnectionState(): ConnectionState {
+    if (isConnectionError(query.error) || (!isOnline && !isLive)) return 'offline';
+    return isLive && !query.error ? 'live' : 'connecting';
+  }
+
+  async function refreshFigures(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), workTeamId !== null && workTeamQuery.refetch()]);
+    setIsRefreshing(false);
+  }
+
+  return {
+    title: listedProject?.name ?? project?.name ?? '',
+    query,
+    workTeamQuery,
+    project,
+    progress: getProgress(),
+    connectionState: getConnectionState(),
+    workTeamId,
+    setWorkTeamId,
+    refresh: { isRefreshing, onRefresh: () => void refreshFigures() },
+  };
+}
