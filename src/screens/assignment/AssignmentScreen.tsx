@@ -1,12 +1,46 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useProject } from '../../stores/useProjects';
+import { AssignSheet } from './AssignSheet';
+import { SelectionPanel } from './SelectionPanel';
+import { SelectionView } from './SelectionView';
+import { StatusSheet } from './StatusSheet';
+import { useAssignment } from './useAssignment';
 
 export function AssignmentScreen({
   navigation,
   route,
 }: RootScreenProps<'Assignment'>): ReactElement {
-  return <Screen header={<Header title={route.name} onBack={navigation.goBack} />} />;
+  const { t } = useTranslation('assignment');
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  const assignment = useAssignment(projectId);
+  const sheetProps = {
+    projectId,
+    selection: assignment.selection,
+    onComplete: assignment.completeChange,
+    onClose: () => assignment.setOpenSheet(null),
+  };
+
+  function getSubtitle(): string | undefined {
+    if (!project?.parcelCount) return project?.name;
+    const count = project.unassignedCount;
+    return count > 0 ? t('unassignedCount', { count }) : t('allAssigned');
+  }
+
+  return (
+    <Screen
+      layout="fill"
+      header={<Header title={t('title')} subtitle={getSubtitle()} onBack={navigation.goBack} />}
+    >
+      <SelectionView assignment={assignment} />
+      <SelectionPanel assignment={assignment} />
+      {assignment.openSheet === 'assign' && <AssignSheet {...sheetProps} />}
+      {assignment.openSheet === 'status' && <StatusSheet {...sheetProps} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/Notice';
+import { Skeleton } from '../../components/Skeleton';
+import { useTranslateError } from '../../i18n/translateError';
+import type { Direction, StatusChangePreview } from '../../types/assignment';
+
+type StatusPreviewNoticeProps = {
+  query: UseQueryResult<StatusChangePreview>;
+  direction: Direction;
+};
+
+const SKELETON_HEIGHT = 64;
+
+export function StatusPreviewNotice({ query, direction }: StatusPreviewNoticeProps): ReactElement {
+  const { t } = useTranslation(['assignment', 'common']);
+  const translateError = useTranslateError();
+
+  if (!query.data) {
+    if (!query.error) return <Skeleton height={SKELETON_HEIGHT} />;
+    const action = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
+    return <Notice tone="danger" message={translateError(query.error)} action={action} />;
+  }
+
+  const { changedCount, skippedCount, messageCount, invalidNumberCount } = query.data;
+  const sentences = [
+    t('status.moving', { count: changedCount }),
+    skippedCount > 0 && t(`status.${direction}.skipped`, { count: skippedCount }),
+    invalidNumberCount > 0 && t('status.invalidNumbers', { count: invalidNumberCount }),
+    direction === 'backward' && t('status.cancelsMessages'),
+  ];
+  return (
+    <Notice
+      tone={messageCount > 0 ? 'warning' : 'neutral'}
+      icon="chatbubble-ellipses"
+      title={
+        messageCount > 0
+          ? t('status.messageCount', { count: messageCount })
+          : t('status.noMessages')
+      }
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}

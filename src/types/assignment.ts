@@ -1,0 +1,11 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type AssignmentCandidates = Schemas['AssignmentCandidatesResponse'];
+export type AssignmentRequest = Schemas['AssignmentRequest'];
+export type BulkChangeResult = Schemas['BulkChangeResponse'];
+export type Direction = Schemas['Direction'];
+export type StatusChangePreview = Schemas['StatusChangePreview'];
+export type StatusChangePreviewRequest = Schemas['StatusChangePreviewRequest'];
+export type StatusChangeRequest = Schemas['StatusChangeRequest'];
