@@ -32,11 +32,6 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
   const getStatusLabel = (status: ParcelStatus | null): string =>
     status === null ? t('filter.allStatuses') : t(`common:status.${status}`);
 
-  function updateFilter(changes: Partial<ParcelFilter>): void {
-    setOpenField(null);
-    onChange({ ...filter, ...changes });
-  }
-
   return (
     <View style={styles.row}>
       <View style={styles.holder}>
@@ -53,16 +48,14 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
         isSelected={filter.status !== null}
         onPress={() => setOpenField('status')}
       />
-      {openField === 'holderId' && (
-        <OptionSheet
-          isVisible
-          title={t('filter.holderTitle')}
-          options={holderIds.map((value) => ({ value, label: getHolderLabel(value) }))}
-          value={filter.holderId}
-          onSelect={(holderId) => updateFilter({ holderId })}
-          onClose={() => setOpenField(null)}
-        />
-      )}
+      <OptionSheet
+        isVisible={openField === 'holderId'}
+        title={t('filter.holderTitle')}
+        options={holderIds.map((value) => ({ value, label: getHolderLabel(value) }))}
+        value={filter.holderId}
+        onSelect={(holderId) => onChange({ ...filter, holderId })}
+        onClose={() => setOpenField(null)}
+      />
       <OptionSheet
         isVisible={openField === 'status'}
         title={t('filter.statusTitle')}
@@ -71,7 +64,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
           label: getStatusLabel(value),
         }))}
         value={filter.status}
-        onSelect={(status) => updateFilter({ status })}
+        onSelect={(status) => onChange({ ...filter, status })}
         onClose={() => setOpenField(null)}
       />
     </View>
