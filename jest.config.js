@@ -3,7 +3,6 @@ process.env.TZ = 'Asia/Seoul';
 
 const UNTRANSPILED_PACKAGES = [
   '@expo',
-  '@gorhom',
   '@react-native',
   '@react-navigation',
   '@sentry',

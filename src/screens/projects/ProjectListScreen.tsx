@@ -20,7 +20,8 @@ export function ProjectListScreen({ navigation }: RootScreenProps<'ProjectList'>
       header={<ProjectListHeader figures={list.figures} />}
       refresh={list}
       footer={
-        isAdmin && (
+        isAdmin &&
+        list.loadState !== 'failed' && (
           <Button
             label={t('list.newProject')}
             icon="add"

@@ -9,7 +9,7 @@ import type { Colors } from '../../theme';
 import type { Project } from '../../types/project';
 
 /** Props for a `ListRow`. */
-export type Subtitle = { subtitle?: string; subtitleColor?: keyof Colors };
+type Subtitle = { subtitle?: string; subtitleColor?: keyof Colors };
 
 type Translate = TFunction<'projects'>;
 
