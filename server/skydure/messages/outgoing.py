@@ -1,17 +1,16 @@
 """Creates and cancels messages. The caller holds the project's lock and has written the parcels."""
 
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
-from datetime import datetime
+from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, and_, insert, select, update
+from sqlalchemy import ColumnElement, and_, case, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from skydure.clock import get_current_time
+from skydure.columns import UtcDateTime
 from skydure.live.signals import SignalType, publish_after_commit
 from skydure.messages.models import FailureReason, MessageState, MessageTemplate, OutgoingMessage
 from skydure.messages.settings import get_message_settings
-from skydure.parcels.models import Parcel
+from skydure.parcels.models import Parcel, StatusEvent
 from skydure.parcels.status import ParcelStatus
 from skydure.projects.models import Project
 
@@ -21,16 +20,6 @@ IS_WAITING = and_(
 IS_IN_FLIGHT = and_(
     OutgoingMessage.state == MessageState.QUEUED, OutgoingMessage.submitted_at.is_not(None)
 )
-
-
-@dataclass(frozen=True, slots=True)
-class MessageEvent:
-    """An applied forward change. occurred_at is its device time."""
-
-    event_id: str
-    parcel_id: int
-    status: ParcelStatus
-    occurred_at: datetime
 
 
 def publish_message_change(session: Session, project: Project) -> None:
@@ -45,54 +34,47 @@ def update_messages(session: Session, *conditions: ColumnElement[bool], **values
     return session.connection().execute(statement).rowcount
 
 
-def create_messages(session: Session, *, project: Project, events: Sequence[MessageEvent]) -> int:
-    """Creates a message for each event whose template is enabled, and returns their number."""
-    templates = session.scalars(
-        select(MessageTemplate).filter_by(project_id=project.id, enabled=True)
-    )
-    template_bodies = {template.status: template.body for template in templates}
-    events = [event for event in events if event.status in template_bodies]
-    if not events:
-        return 0
-    ids_without_phone = set(
-        session.scalars(
-            select(Parcel.id).where(
-                Parcel.id.in_({event.parcel_id for event in events}), Parcel.owner_phone.is_(None)
-            )
-        )
-    )
+def create_messages(session: Session, *, project: Project, condition: ColumnElement[bool]) -> None:
+    """Creates a message for each StatusEvent that matches condition and has an enabled template."""
     now = get_current_time()
-    shared_values = {
-        "project_id": project.id,
-        "created_at": now,
-        "queued_at": now,
-        "send_after": now + get_message_settings().send_delay,
+    has_phone = Parcel.owner_phone.is_not(None)
+    values = {
+        "project_id": StatusEvent.project_id,
+        "parcel_id": StatusEvent.parcel_id,
+        "event_id": StatusEvent.id,
+        "status": StatusEvent.to_status,
+        "occurred_at": func.least(StatusEvent.occurred_at, StatusEvent.synced_at),
+        "template_body": MessageTemplate.body,
+        "state": case((has_phone, MessageState.QUEUED.value), else_=MessageState.FAILED.value),
+        "error": case((~has_phone, FailureReason.INVALID_NUMBER.value)),
+        "created_at": literal(now, UtcDateTime),
+        "queued_at": literal(now, UtcDateTime),
+        "send_after": literal(now + get_message_settings().send_delay, UtcDateTime),
     }
-    queued_values = {"state": MessageState.QUEUED, "error": None}
-    failed_values = {"state": MessageState.FAILED, "error": FailureReason.INVALID_NUMBER}
-    rows = [
-        {
-            "parcel_id": event.parcel_id,
-            "event_id": event.event_id,
-            "status": event.status,
-            "occurred_at": min(event.occurred_at, now),
-            "template_body": template_bodies[event.status],
-            **shared_values,
-            **(failed_values if event.parcel_id in ids_without_phone else queued_values),
-        }
-        for event in events
-    ]
-    session.connection().execute(insert(OutgoingMessage), rows)
-    publish_message_change(session, project)
-    return len(rows)
+    rows = (
+        select(*values.values())
+        .join_from(StatusEvent, Parcel)
+        .join(MessageTemplate, MessageTemplate.status == StatusEvent.to_status)
+        .where(MessageTemplate.project_id == project.id, MessageTemplate.enabled)
+        .where(condition, StatusEvent.notifies)
+        .order_by(StatusEvent.sequence)
+        # The new events are few, so the join must start from them and not from the parcels.
+        .prefix_with("STRAIGHT_JOIN")
+    )
+    if session.connection().execute(insert(OutgoingMessage).from_select([*values], rows)).rowcount:
+        publish_message_change(session, project)
 
 
 def withdraw_messages(session: Session, project: Project, *conditions: ColumnElement[bool]) -> None:
     """Cancels the matching messages that are unsent, and bars the others from another submit."""
-    # The first update locks the rows, so the gateway cannot claim one between the two.
-    if update_messages(session, *conditions, withdrawn=True):
-        is_unsent = OutgoingMessage.submitted_at.is_(None)
-        update_messages(session, *conditions, is_unsent, state=MessageState.CANCELLED, error=None)
+    is_submitted = OutgoingMessage.submitted_at.is_not(None)
+    if update_messages(
+        session,
+        *conditions,
+        withdrawn=True,
+        state=case((is_submitted, OutgoingMessage.state), else_=MessageState.CANCELLED.value),
+        error=case((is_submitted, OutgoingMessage.error)),
+    ):
         publish_message_change(session, project)
 
 

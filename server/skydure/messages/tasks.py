@@ -1,7 +1,7 @@
 from functools import partial
 from typing import Any
 
-from celery import bootsteps
+from celery import Celery, bootsteps
 
 from skydure.celery_app import MESSAGES_QUEUE, celery_app
 from skydure.database import open_transaction
@@ -39,7 +39,11 @@ def expire_messages() -> None:
         expire_old_records(session)
 
 
+@celery_app.on_after_finalize.connect
+def schedule_expiry(sender: Celery, **_: object) -> None:
+    sender.add_periodic_task(
+        EXPIRY_INTERVAL_SECONDS, expire_messages.s(), expires=EXPIRY_INTERVAL_SECONDS
+    )
+
+
 celery_app.steps["worker"].add(GatewayStep)
-celery_app.add_periodic_task(
-    EXPIRY_INTERVAL_SECONDS, expire_messages.s(), expires=EXPIRY_INTERVAL_SECONDS
-)

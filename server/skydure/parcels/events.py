@@ -8,7 +8,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, and_, func, insert, literal, select
 from sqlalchemy.orm import Session
 
-from skydure.messages.outgoing import MessageEvent, create_messages
+from skydure.messages.outgoing import create_messages
 from skydure.parcels.history import Event
 from skydure.parcels.models import Parcel, StatusEvent
 from skydure.parcels.status import ParcelStatus
@@ -30,7 +30,7 @@ def record_events(session: Session, *, project: Project, events: Sequence[Event]
         insert(StatusEvent).values(project_id=project.id),
         [{name: getattr(event, name) for name in names} for event in events],
     )
-    create_event_messages(session, project, is_new)
+    create_messages(session, project=project, condition=is_new)
 
 
 def record_bulk_events(
@@ -64,7 +64,7 @@ def record_bulk_events(
             select(Parcel.id, Parcel.status, *constants).where(condition),
         )
     )
-    create_event_messages(session, project, is_new)
+    create_messages(session, project=project, condition=is_new)
     return result.rowcount
 
 
@@ -72,17 +72,6 @@ def build_new_event_condition(session: Session, project: Project) -> ColumnEleme
     """Matches the events that the holder of the project's lock inserts from now on."""
     last_sequence = session.scalar(select(func.max(StatusEvent.sequence))) or 0
     return and_(StatusEvent.sequence > last_sequence, StatusEvent.project_id == project.id)
-
-
-def create_event_messages(session: Session, project: Project, is_new: ColumnElement[bool]) -> None:
-    rows = session.execute(
-        select(
-            StatusEvent.id, StatusEvent.parcel_id, StatusEvent.to_status, StatusEvent.occurred_at
-        )
-        .where(is_new, StatusEvent.notifies)
-        .order_by(StatusEvent.sequence)
-    )
-    create_messages(session, project=project, events=[MessageEvent(*row) for row in rows])
 
 
 def load_histories(session: Session, parcel_ids: Collection[int]) -> defaultdict[int, list[Event]]:

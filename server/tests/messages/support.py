@@ -4,8 +4,9 @@ from datetime import datetime
 from skydure.clock import SEOUL, get_current_time
 from skydure.messages.gateway.dispatcher import Dispatcher, store_receipt
 from skydure.messages.gateway.smpp import SmppGateway
-from skydure.messages.outgoing import MessageEvent, create_messages
 from skydure.messages.settings import SmppSettings
+from skydure.parcels.events import record_bulk_events
+from skydure.parcels.models import Parcel
 from skydure.parcels.status import ParcelStatus
 from tests.factories import build_headers
 from tests.support import wait_until
@@ -23,11 +24,16 @@ def build_smpp_settings(smsc, **overrides):
 
 
 def queue_messages(session, project, parcels, status="started"):
-    events = [
-        MessageEvent(f"e{next(event_numbers)}", parcel.id, ParcelStatus(status), get_current_time())
-        for parcel in parcels
-    ]
-    create_messages(session, project=project, events=events)
+    record_bulk_events(
+        session,
+        project=project,
+        condition=Parcel.id.in_([parcel.id for parcel in parcels]),
+        event_id=f"event-{next(event_numbers)}",
+        to_status=ParcelStatus(status),
+        member_id=project.created_by,
+        at=get_current_time(),
+        notifies=True,
+    )
     session.commit()
 
 
