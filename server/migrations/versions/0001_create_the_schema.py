@@ -218,6 +218,52 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("project_id", sa.BigInteger(), nullable=False),
+        sa.Column("team_id", sa.BigInteger(), nullable=False),
+        sa.Column("file_name", sa.String(length=255), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "processing",
+                "needsMapping",
+                "previewReady",
+                "confirmed",
+                "superseded",
+                "failed",
+                name="jobstate",
+            ),
+            nullable=False,
+        ),
+        sa.Column("step", sa.Enum("preview", "confirm", name="jobstep"), nullable=False),
+        sa.Column("member_id", sa.BigInteger(), nullable=False),
+        sa.Column("queued_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("remove_missing", sa.Boolean(), nullable=False),
+        sa.Column("column_map", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("report", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_import_jobs_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_import_jobs_project_id_created_at"),
+        "import_jobs",
+        ["project_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_import_jobs_state_queued_at"), "import_jobs", ["state", "queued_at"], unique=False
+    )
+    op.create_table(
         "message_templates",
         sa.Column("project_id", sa.BigInteger(), nullable=False),
         sa.Column(
