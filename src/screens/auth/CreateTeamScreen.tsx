@@ -8,10 +8,11 @@ import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
 import { Screen } from '../../components/Screen';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createTeam } from '../../services/api/auth';
 import { FormIntro } from './FormIntro';
-import { createNameSchema, MAX_NAME_LENGTH } from './formSchemas';
+import { createNameSchema } from './formSchemas';
 import { useSessionForm } from './useSessionForm';
 
 export function CreateTeamScreen({ navigation }: RootScreenProps<'CreateTeam'>): ReactElement {

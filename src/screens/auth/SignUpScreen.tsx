@@ -9,15 +9,11 @@ import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
 import { Screen } from '../../components/Screen';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { RootScreenProps } from '../../navigation/routes';
 import { signUp } from '../../services/api/auth';
 import { FormIntro } from './FormIntro';
-import {
-  addPasswordPolicy,
-  createEmailSchema,
-  createNameSchema,
-  MAX_NAME_LENGTH,
-} from './formSchemas';
+import { addPasswordPolicy, createEmailSchema, createNameSchema } from './formSchemas';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
 import { PasswordChecklist } from './PasswordChecklist';
 import { useSessionForm } from './useSessionForm';

@@ -4,9 +4,6 @@ import { z } from 'zod';
 import { listPolicyViolations } from '../../domain/passwordPolicy';
 import type { Credentials } from '../../services/api/auth';
 
-export const MAX_NAME_LENGTH = 50;
-export const MAX_EMAIL_LENGTH = 254;
-
 const CODE_PATTERN = /^[\s-]*([a-z0-9][\s-]*){8}$/i;
 
 type Translate = TFunction<'auth'>;

@@ -1,9 +1,9 @@
 import type { TextFieldProps } from '../../components/TextField';
 import { MAX_PASSWORD_LENGTH } from '../../domain/passwordPolicy';
-import { MAX_EMAIL_LENGTH } from './formSchemas';
 
 type InputProps = Partial<TextFieldProps>;
 
+const MAX_EMAIL_LENGTH = 254;
 const MAX_CODE_LENGTH = 32;
 
 export const EMAIL_INPUT_PROPS = {
