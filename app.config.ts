@@ -92,7 +92,8 @@ export default function createExpoConfig(): ExpoConfig {
   const buildNumber = process.env.BUILD_NUMBER || '1';
 
   return {
-    name: '하늘두레',
+    // This also names the Xcode project, which must be ASCII; `locales` has the displayed names.
+    name: 'SkyDure',
     slug: 'skydure',
     version,
     platforms: ['android', 'ios'],

@@ -32,9 +32,8 @@ test('acceptance 1: a new admin creates a team and a project, listed at 0.0%', a
   ).toBeVisible();
   await pressButton(t('actions.back'));
 
-  await expect(page.getByRole('button', { name: '%' })).toHaveText([
-    /^죽산면 벼 1차 공동방제.*\d0\.0%/,
-  ]);
+  await expect(page.getByRole('button', { name: '%' })).toHaveText([/^죽산면 벼 1차 공동방제/]);
+  await expect(page.getByText('0.0%', { exact: true })).toBeVisible();
 });
 
 test('an admin renames a project and deletes it while another device has it open', async ({

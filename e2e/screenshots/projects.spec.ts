@@ -19,7 +19,7 @@ test('project list', async ({ admin, captureScreen, context, openApp, page, t })
   await setStatus(admin, parcels.slice(205, 265), 'scheduled');
 
   await openApp(admin);
-  await expect(page.getByText(t('projects:badges.onDevice'))).toBeVisible();
+  await expect(page.getByText(t('projects:badges.onDevice'), { exact: true })).toBeVisible();
   await captureScreen('projects-list');
 
   await context.setOffline(true);
@@ -48,6 +48,14 @@ test('project list without data', async ({ admin, captureScreen, openApp, page, 
   await page.reload();
   await expect(page.getByText(t('projects:list.adminEmptyTitle'))).toBeVisible();
   await captureScreen('projects-list-empty-admin');
+});
+
+test('render error', async ({ admin, project, captureScreen, openApp, page, stack, t }) => {
+  const json = [{ ...project, statusTotals: null }];
+  await page.route(`${stack.apiUrls[0]}/projects`, (route) => route.fulfill({ json }));
+  await openApp(admin);
+  await expect(page.getByText(t('crash.title'))).toBeVisible();
+  await captureScreen('app-render-error');
 });
 
 test('long names', async ({ captureScreen, openApp, page, stack, t }) => {
