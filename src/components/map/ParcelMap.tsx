@@ -8,7 +8,7 @@ import { LassoOverlay } from './LassoOverlay';
 import { SatelliteNotice } from './SatelliteNotice';
 import { type ParcelMapOptions, useParcelMap } from './useParcelMap';
 
-type ParcelMapProps<Shape> = ParcelMapOptions<Shape> & {
+export type ParcelMapProps<Shape> = ParcelMapOptions<Shape> & {
   /** False for a picture inside a scroll view. */
   isInteractive?: boolean;
   showsUserLocation?: boolean;

@@ -12,12 +12,13 @@ import { getPointBounds, mergeBounds } from '../../domain/geometry/bounds';
 import type { Cell } from '../../domain/geometry/cells';
 import { cullShapes, MIN_SHAPE_ZOOM } from '../../domain/geometry/culling';
 import { findShapeAt, findShapesInLasso } from '../../domain/geometry/selection';
-import { buildShapeIndex, getIndexBounds } from '../../domain/geometry/shapeIndex';
-import { isFullyVisible, toPosition } from '../../domain/geometry/viewport';
+import { buildShapeIndex, getIndexBounds, searchShapes, type ShapeIndex } from '../../domain/geometry/shapeIndex';
+import { getViewportBounds, isFullyVisible, toPosition } from '../../domain/geometry/viewport';
 import { scheduleTask } from '../../domain/incrementalTask';
+import { useHeldValue } from '../../stores/useHeldValue';
 import { useIncrementalResult } from '../../stores/useIncrementalResult';
 import { useStableCallback } from '../../stores/useStableCallback';
-import type { LatLng, MapShape, Point } from '../../types/geometry';
+import type { Bounds, LatLng, MapShape, Point } from '../../types/geometry';
 import type { GetShapeState, ShapeState } from './shapeState';
 import { useClusterLayer } from './useClusterLayer';
 import { useMapCamera } from './useMapCamera';
@@ -31,6 +32,8 @@ const getDefaultState = (): ShapeState => DEFAULT_STATE;
 export type ParcelMapHandle<Shape> = {
   /** Fits the shapes that pass `isIncluded`, by default all that are shown. */
   fitShapes(isIncluded?: (shape: Shape) => boolean): void;
+  /** Fits the shapes that are shown, unless one of them is already in view. */
+  revealShapes(): void;
   showPosition(position: LatLng): void;
 };
 
@@ -40,6 +43,8 @@ export type ParcelMapOptions<Shape> = {
   shapes: readonly Shape[];
   /** Must be memoised. Without it every shape is drawn as received. */
   getShapeState?: GetShapeState<Shape>;
+  /** The map opens on the shapes that pass this, or on all that are shown if none does. */
+  isInitiallyFitted?(shape: Shape): boolean;
   selectedIds?: ReadonlySet<string>;
   /** A shape to highlight and keep visible between the insets. */
   focusedId?: string | null;
@@ -58,6 +63,18 @@ type ParcelMapModel<Shape extends MapShape> = {
   selectInLasso(path: Point[]): void;
 };
 
+function getInitialBounds<Shape extends MapShape>(
+  index: ShapeIndex<Shape>,
+  isIncluded: (shape: Shape) => boolean,
+  isPreferred = isIncluded,
+): Bounds | null {
+  return (
+    getIndexBounds(index, isPreferred) ??
+    getIndexBounds(index, isIncluded) ??
+    getIndexBounds(index, () => true)
+  );
+}
+
 export function useParcelMap<Shape extends MapShape>(
   options: ParcelMapOptions<Shape>,
 ): ParcelMapModel<Shape> {
@@ -72,7 +89,7 @@ export function useParcelMap<Shape extends MapShape>(
 
   const index = useIncrementalResult(useCallback(() => buildShapeIndex(shapes), [shapes]));
   const { viewport, targetCamera, setSize, setCamera, fitBounds } = useMapCamera(
-    () => index && (getIndexBounds(index, isIncluded) ?? getIndexBounds(index, () => true)),
+    () => index && getInitialBounds(index, isIncluded, options.isInitiallyFitted),
     insets,
   );
 
@@ -85,7 +102,9 @@ export function useParcelMap<Shape extends MapShape>(
     };
   }, [index, viewport, isIncluded, focusedEntry]);
   const shapeLayer = useShapeLayer(entries, viewport, styling);
-  const clusterLayer = useClusterLayer(index, isClustered ? viewport : null, styling);
+  // Changing the focused shape's status must not regroup all the others.
+  const clusterStyling = useHeldValue(styling, focusedEntry !== undefined);
+  const clusterLayer = useClusterLayer(index, isClustered ? viewport : null, clusterStyling);
 
   const revealFocusedShape = useEffectEvent(() => {
     if (!focusedEntry || !viewport) return;
@@ -94,13 +113,19 @@ export function useParcelMap<Shape extends MapShape>(
     }
     fitBounds(focusedEntry.bounds, { maxZoom: Math.max(viewport.zoom, CLOSE_ZOOM) });
   });
-  const isAimed = viewport !== null;
-  useEffect(() => revealFocusedShape(), [focusedEntry, insets, isAimed]);
+  const mapHeight = viewport?.height;
+  useEffect(() => revealFocusedShape(), [focusedEntry, insets, mapHeight]);
+
+  function fitShapes(isFitted = isIncluded): void {
+    const bounds = index && getIndexBounds(index, isFitted);
+    if (bounds) fitBounds(bounds);
+  }
 
   useImperativeHandle(ref, () => ({
-    fitShapes(isFitted = isIncluded) {
-      const bounds = index && getIndexBounds(index, isFitted);
-      if (bounds) fitBounds(bounds);
+    fitShapes,
+    revealShapes() {
+      if (!index || !viewport) return;
+      if (searchShapes(index, getViewportBounds(viewport), isIncluded, 1).length === 0) fitShapes();
     },
     showPosition: (position) =>
       fitBounds(getPointBounds(position), { maxZoom: Math.max(viewport?.zoom ?? 0, CLOSE_ZOOM) }),

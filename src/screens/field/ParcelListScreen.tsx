@@ -1,12 +1,48 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import type { ProjectTabScreenProps } from '../../navigation/routes';
+import { createStyles, useStyles } from '../../theme';
+import { FieldScreen } from './FieldScreen';
+import { ParcelList } from './list/ParcelList';
+import { useParcelListScreen } from './list/useParcelListScreen';
+import { ParcelSheet } from './sheet/ParcelSheet';
 
-export function ParcelListScreen({
-  navigation,
-  route,
-}: ProjectTabScreenProps<'List'>): ReactElement {
-  return <Screen header={<Header title={route.name} onBack={navigation.goBack} />} />;
+export function ParcelListScreen({ route }: ProjectTabScreenProps<'List'>): ReactElement {
+  const { projectId } = route.params;
+  const { t } = useTranslation('field');
+  const styles = useStyles(makeStyles);
+  const { parcels, selection, query, setQuery, listProps } = useParcelListScreen(projectId);
+  const { parcelId } = selection;
+
+  const sheet = parcelId !== null && (
+    <ParcelSheet
+      hasBackdrop
+      projectId={projectId}
+      parcelId={parcelId}
+      onClose={selection.closeParcel}
+    />
+  );
+
+  return (
+    <FieldScreen parcels={parcels} sheet={sheet}>
+      <View aria-hidden={parcelId !== null} style={styles.fill}>
+        <View style={styles.search}>
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('list.searchPlaceholder')}
+          />
+        </View>
+        <ParcelList {...listProps} />
+      </View>
+    </FieldScreen>
+  );
 }
+
+const makeStyles = createStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  search: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Notice } from '../../components/Notice';
+import { ProjectHeader } from '../../components/ProjectHeader';
+import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useMember } from '../../stores/useSession';
+import { createStyles, useStyles } from '../../theme';
+import { NoParcelsState } from './NoParcelsState';
+import type { FieldParcels } from './useFieldParcels';
+
+type FieldScreenProps = {
+  parcels: FieldParcels;
+  /** Stays mounted when the last parcel disappears, so that a note being typed is not lost. */
+  sheet: ReactNode;
+  /** Shown only when there is a parcel to show. */
+  children: ReactNode;
+};
+
+/** The frame that the Map and List tabs share. */
+export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): ReactElement {
+  const { t } = useTranslation('field');
+  const styles = useStyles(makeStyles);
+  const { role } = useMember();
+  const { parcelCount: total, statusTotals } = parcels.shownProgress;
+  const remaining = total - statusTotals.completed.parcelCount;
+  const scope = role === 'operator' || parcels.isNarrowed ? 'mine' : 'all';
+  const subtitle = total > 0 ? t(`summary.${scope}`, { total, remaining }) : undefined;
+
+  return (
+    <Screen
+      layout="fill"
+      header={<ProjectHeader projectId={parcels.projectId} subtitle={subtitle} />}
+      banner={<SyncBanner />}
+    >
+      {total > 0 && parcels.loadState !== 'ready' && (
+        <View style={styles.notice}>
+          <Notice tone="warning" icon="cloud-download" message={t('states.incomplete')} />
+        </View>
+      )}
+      {total > 0 ? (
+        children
+      ) : (
+        <ScrollView contentContainerStyle={styles.state}>
+          <NoParcelsState parcels={parcels} />
+        </ScrollView>
+      )}
+      {sheet}
+    </Screen>
+  );
+}
+
+const makeStyles = createStyles(({ spacing }) => ({
+  notice: { padding: spacing.sm },
+  state: { flexGrow: 1, padding: spacing.lg },
+}));

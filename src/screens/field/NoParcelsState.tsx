@@ -1,0 +1,82 @@
+import { type NavigationProp, StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { SkeletonCards } from '../../components/SkeletonCards';
+import type { RootStackParamList } from '../../navigation/routes';
+import { isConnectionError } from '../../services/api/apiError';
+import { useMember } from '../../stores/useSession';
+import { useSyncEngine } from '../../stores/useSyncEngine';
+import { DownloadProgress } from './DownloadProgress';
+import type { FieldParcels } from './useFieldParcels';
+import { useParcelScope } from './useParcelScope';
+
+type NoParcelsStateProps = { parcels: FieldParcels };
+
+/** Says why there is no parcel to show, and what to do next. */
+export function NoParcelsState({ parcels }: NoParcelsStateProps): ReactElement {
+  const { t } = useTranslation(['field', 'common']);
+  const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+  const { role } = useMember();
+  const engine = useSyncEngine();
+  const [, setScope] = useParcelScope();
+  const { projectId, loadState, error } = parcels;
+  const retry = (): void => void engine.pullParcels(projectId);
+
+  if (loadState === 'loading') return <SkeletonCards />;
+  if (loadState === 'downloading') {
+    return (
+      <DownloadProgress downloaded={parcels.downloadedCount} total={parcels.downloadTotalCount} />
+    );
+  }
+  if (loadState === 'notFound') {
+    const onPress = (): void => navigation.dispatch(StackActions.popTo('ProjectList'));
+    return (
+      <EmptyState
+        illustration="map"
+        badge="error"
+        title={t('states.deletedTitle')}
+        message={t('states.deletedMessage')}
+        action={{ label: t('states.backToProjects'), onPress }}
+      />
+    );
+  }
+  if (loadState === 'failed') {
+    if (!isConnectionError(error)) return <ErrorState error={error} onRetry={retry} />;
+    return (
+      <EmptyState
+        illustration="offline"
+        title={t('states.notOnDeviceTitle')}
+        message={t('states.notOnDeviceMessage')}
+        action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retry }}
+      />
+    );
+  }
+  if (role === 'operator' || parcels.progress.parcelCount > 0) {
+    const showAll = { label: t('states.showAllParcels'), onPress: () => setScope('all') };
+    return (
+      <EmptyState
+        illustration="drone"
+        title={t('states.noneAssignedTitle')}
+        message={t(parcels.isNarrowed ? 'states.noneAssignedAdmin' : 'states.noneAssignedMessage')}
+        action={parcels.isNarrowed ? showAll : undefined}
+      />
+    );
+  }
+
+  const importParcels = {
+    label: t('states.importParcels'),
+    icon: 'cloud-upload-outline',
+    onPress: () => navigation.navigate('Import', { projectId }),
+  } as const;
+  return (
+    <EmptyState
+      illustration="map"
+      title={t('states.noParcelsTitle')}
+      message={t(role === 'admin' ? 'states.noParcelsAdmin' : 'states.noParcelsMember')}
+      action={role === 'admin' ? importParcels : undefined}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { isHigherStatus } from '../../../domain/status';
+import { useProject } from '../../../stores/useProjects';
+import { useSyncState } from '../../../stores/useSyncState';
+import type { Parcel, ParcelStatus } from '../../../types/parcel';
+
+/** Returns a function that says whether moving `parcel` to a status will text its owner. */
+export function useMessageHint(parcel: Parcel): (to: ParcelStatus) => string {
+  const { t } = useTranslation(['field', 'common']);
+  const project = useProject(parcel.projectId);
+  const { isOnline } = useSyncState();
+
+  return (to) => {
+    if (!project) return '';
+    if (!isHigherStatus(to, parcel.status) || !project.messageStatuses.includes(to)) {
+      return t('sheet.willNotText');
+    }
+    if (!parcel.ownerPhoneMasked) return t('sheet.cannotText');
+    const status = t(`common:status.${to}`);
+    if (!isOnline) return t('sheet.willTextOnline', { status });
+    return parcel.ownerName
+      ? t('sheet.willText', { owner: parcel.ownerName, status })
+      : t('sheet.willTextUnnamed', { status });
+  };
+}
