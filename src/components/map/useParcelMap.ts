@@ -12,7 +12,12 @@ import { getPointBounds, mergeBounds } from '../../domain/geometry/bounds';
 import type { Cell } from '../../domain/geometry/cells';
 import { cullShapes, MIN_SHAPE_ZOOM } from '../../domain/geometry/culling';
 import { findShapeAt, findShapesInLasso } from '../../domain/geometry/selection';
-import { buildShapeIndex, getIndexBounds, searchShapes, type ShapeIndex } from '../../domain/geometry/shapeIndex';
+import {
+  buildShapeIndex,
+  getIndexBounds,
+  searchShapes,
+  type ShapeIndex,
+} from '../../domain/geometry/shapeIndex';
 import { getViewportBounds, isFullyVisible, toPosition } from '../../domain/geometry/viewport';
 import { scheduleTask } from '../../domain/incrementalTask';
 import { useHeldValue } from '../../stores/useHeldValue';

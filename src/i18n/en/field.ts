@@ -17,9 +17,6 @@ export const field: Catalog<typeof source> = {
     notOnDeviceTitle: 'Not on this phone yet',
     notOnDeviceMessage: 'The parcels will download as soon as you have a signal.',
     incomplete: 'Some parcels are missing. The rest will download when you have a signal.',
-    deletedTitle: 'This project is gone',
-    deletedMessage: 'It was deleted, or you no longer have access to it.',
-    backToProjects: 'Back to projects',
     noParcelsTitle: 'No parcels yet',
     noParcelsAdmin: 'Upload an SHP file to add them all in one step.',
     noParcelsMember: 'They will appear here once your manager imports them.',
@@ -68,7 +65,6 @@ export const field: Catalog<typeof source> = {
     unavailable: 'This parcel was reassigned or removed, so you can no longer change it.',
     coordinatesCopied: 'Could not open Kakao Navi. Coordinates copied: {{coordinates}}',
     navigationFailed: 'Could not open Kakao Navi. The parcel is at {{coordinates}}',
-    editPhone: 'Edit number',
   },
   setStatus: {
     title: 'Set status',

@@ -14,9 +14,6 @@ export const field = {
     notOnDeviceTitle: '아직 기기에 없는 사업입니다',
     notOnDeviceMessage: '신호가 잡히면 필지를 자동으로 내려받습니다.',
     incomplete: '필지를 일부만 받았습니다. 신호가 잡히면 나머지를 받습니다.',
-    deletedTitle: '더 이상 볼 수 없는 사업입니다',
-    deletedMessage: '사업이 삭제되었거나 접근 권한이 바뀌었습니다.',
-    backToProjects: '사업 목록으로',
     noParcelsTitle: '아직 등록된 필지가 없습니다',
     noParcelsAdmin: 'SHP 파일을 올리면 필지가 한 번에 등록됩니다.',
     noParcelsMember: '관리자가 필지를 등록하면 여기에 나타납니다.',
@@ -65,7 +62,6 @@ export const field = {
     unavailable: '배정이 바뀌었거나 삭제되어 더 이상 변경할 수 없는 필지입니다.',
     coordinatesCopied: '카카오내비를 열 수 없어 좌표를 복사했습니다: {{coordinates}}',
     navigationFailed: '카카오내비를 열 수 없습니다. 필지 좌표: {{coordinates}}',
-    editPhone: '번호 수정',
   },
   setStatus: {
     title: '상태 변경',

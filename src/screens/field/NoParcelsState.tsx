@@ -17,7 +17,7 @@ type NoParcelsStateProps = { parcels: FieldParcels };
 
 /** Says why there is no parcel to show, and what to do next. */
 export function NoParcelsState({ parcels }: NoParcelsStateProps): ReactElement {
-  const { t } = useTranslation(['field', 'common']);
+  const { t } = useTranslation(['field', 'common', 'projects']);
   const navigation = useNavigation<NavigationProp<RootStackParamList>>();
   const { role } = useMember();
   const engine = useSyncEngine();
@@ -37,9 +37,9 @@ export function NoParcelsState({ parcels }: NoParcelsStateProps): ReactElement {
       <EmptyState
         illustration="map"
         badge="error"
-        title={t('states.deletedTitle')}
-        message={t('states.deletedMessage')}
-        action={{ label: t('states.backToProjects'), onPress }}
+        title={t('projects:unavailable.title')}
+        message={t('projects:unavailable.message')}
+        action={{ label: t('projects:unavailable.action'), onPress }}
       />
     );
   }

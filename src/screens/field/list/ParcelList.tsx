@@ -5,7 +5,11 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SkeletonCards } from '../../../components/SkeletonCards';
-import { flattenGroups, type ParcelGroups, type ParcelListItem } from '../../../domain/parcelGroups';
+import {
+  flattenGroups,
+  type ParcelGroups,
+  type ParcelListItem,
+} from '../../../domain/parcelGroups';
 import { summarizeTally } from '../../../domain/progress';
 import { createStyles, useStyles } from '../../../theme';
 import type { DisplayedParcel, Parcel } from '../../../types/parcel';

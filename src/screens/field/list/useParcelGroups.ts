@@ -5,7 +5,7 @@ import { useMember } from '../../../stores/useSession';
 import type { ParcelShape, ParcelStatus } from '../../../types/parcel';
 import type { FieldParcels } from '../useFieldParcels';
 
-type GroupsState = { groups: ParcelGroups; version: number; scopeKey: string };
+type GroupsState = { groups: ParcelGroups; version: FieldParcels['version']; scopeKey: string };
 
 /** Groups everything for new `matches` or a new scope, and otherwise moves only what changed. */
 export function useParcelGroups(

@@ -35,7 +35,8 @@ export function useSwipeAdvance({ projectId, getParcel }: FieldParcels): (parcel
     const result = await actions.advanceStatus(parcel.id, parcel.status);
     playActionFeedback(haptics, result);
     if (result === 'storageFull') showToast({ tone: 'danger', message: translateError(result) });
-    const event = result === 'saved' && findLatestOwnEvent(getParcel(parcel.id)?.history ?? [], uid);
+    const event =
+      result === 'saved' && findLatestOwnEvent(getParcel(parcel.id)?.history ?? [], uid);
     if (!event) return;
     const status = t(`common:status.${event.to}`);
     showToast({

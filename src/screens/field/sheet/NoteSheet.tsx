@@ -22,7 +22,7 @@ export function NoteSheet({ parcel, isAvailable, onClose }: NoteSheetProps): Rea
   // Null until the user types, so that merely reading a note never overwrites a newer one.
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string>();
-  const note = draft ?? parcel.note;
+  const note = draft ?? parcel.note ?? '';
 
   async function saveDraft(): Promise<boolean> {
     if (draft === null) return true;

@@ -8,7 +8,6 @@ import { OwnerPhoneSheet } from '../../../components/OwnerPhoneSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMember } from '../../../stores/useSession';
-import { useSyncEngine } from '../../../stores/useSyncEngine';
 import { createStyles, useStyles } from '../../../theme';
 import type { Parcel, ParcelStatus } from '../../../types/parcel';
 import { HistorySheet } from './HistorySheet';
@@ -25,10 +24,9 @@ type ParcelToolsProps = {
 
 /** The note, the history and the admin's corrections. Each opens a sheet of its own. */
 export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsProps): ReactElement {
-  const { t } = useTranslation('field');
+  const { t } = useTranslation(['field', 'messages']);
   const styles = useStyles(makeStyles);
   const { role } = useMember();
-  const engine = useSyncEngine();
   const [tool, setTool] = useState<Tool | null>(null);
   const closeTool = (): void => setTool(null);
   const buttonProps = { variant: 'secondary', size: 'compact' } as const;
@@ -44,7 +42,11 @@ export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsPro
             style={styles.note}
           >
             <Icon name="create-outline" />
-            <Text color={parcel.note ? 'text' : 'placeholder'} numberOfLines={3} style={styles.fill}>
+            <Text
+              color={parcel.note ? 'text' : 'placeholder'}
+              numberOfLines={3}
+              style={styles.fill}
+            >
               {parcel.note || t('note.placeholder')}
             </Text>
           </Touchable>
@@ -68,7 +70,7 @@ export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsPro
           />
           <Button
             {...buttonProps}
-            label={t('sheet.editPhone')}
+            label={t('messages:outbox.correct')}
             icon="call-outline"
             onPress={() => setTool('phone')}
             style={styles.fill}
@@ -87,8 +89,7 @@ export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsPro
         <OwnerPhoneSheet
           isVisible
           projectId={parcel.projectId}
-          parcel={parcel}
-          onSaved={() => engine.pullParcels(parcel.projectId)}
+          parcel={{ ...parcel, ownerPhoneMasked: parcel.ownerPhoneMasked ?? null }}
           onClose={closeTool}
         />
       )}
