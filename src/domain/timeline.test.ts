@@ -12,7 +12,12 @@ function getTimes(status: ParcelStatus, history: StatusEvent[]) {
 }
 
 it('marks a skipped status as reached without a time', () => {
-  expect(getTimes('started', [createEvent('started', '09:00')])).toEqual([true, true, '09:00', false]);
+  expect(getTimes('started', [createEvent('started', '09:00')])).toEqual([
+    true,
+    true,
+    '09:00',
+    false,
+  ]);
 });
 
 it('drops the times above the status after a move back', () => {

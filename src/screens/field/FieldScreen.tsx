@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { NoParcelsState } from '../../components/NoParcelsState';
 import { Notice } from '../../components/Notice';
 import { ProjectHeader } from '../../components/ProjectHeader';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useMember } from '../../stores/useSession';
 import { createStyles, useStyles } from '../../theme';
-import { NoParcelsState } from './NoParcelsState';
+import { NoneAssignedState } from './NoneAssignedState';
 import type { FieldParcels } from './useFieldParcels';
 
 type FieldScreenProps = {
@@ -28,6 +29,8 @@ export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): Rea
   const remaining = total - statusTotals.completed.parcelCount;
   const scope = role === 'operator' || parcels.isNarrowed ? 'mine' : 'all';
   const subtitle = total > 0 ? t(`summary.${scope}`, { total, remaining }) : undefined;
+  const isNoneAssigned =
+    parcels.progress.parcelCount > 0 || (role === 'operator' && parcels.loadState === 'ready');
 
   return (
     <Screen
@@ -44,7 +47,11 @@ export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): Rea
         children
       ) : (
         <ScrollView contentContainerStyle={styles.state}>
-          <NoParcelsState parcels={parcels} />
+          {isNoneAssigned ? (
+            <NoneAssignedState isNarrowed={parcels.isNarrowed} />
+          ) : (
+            <NoParcelsState projectId={parcels.projectId} parcels={parcels} />
+          )}
         </ScrollView>
       )}
       {sheet}

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPromises } from '../../../testing/server/fakeServer';
 import { createFieldServer } from '../../../testing/server/testPhone';
-import { openParcel, pressButton, pressElement, renderField, syncNow } from '../testing/renderField';
+import {
+  openParcel,
+  pressButton,
+  pressElement,
+  renderField,
+  syncNow,
+} from '../testing/renderField';
 
 const NOTE = '북쪽에 전깃줄';
 

@@ -2,27 +2,25 @@ import { type NavigationProp, StackActions, useNavigation } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { SkeletonCards } from '../../components/SkeletonCards';
-import type { RootStackParamList } from '../../navigation/routes';
-import { isConnectionError } from '../../services/api/apiError';
-import { useMember } from '../../stores/useSession';
-import { useSyncEngine } from '../../stores/useSyncEngine';
+import type { RootStackParamList } from '../navigation/routes';
+import { isConnectionError } from '../services/api/apiError';
+import type { ProjectParcelsState } from '../services/sync/projectParcels';
+import { useMember } from '../stores/useSession';
+import { useSyncEngine } from '../stores/useSyncEngine';
 import { DownloadProgress } from './DownloadProgress';
-import type { FieldParcels } from './useFieldParcels';
-import { useParcelScope } from './useParcelScope';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { SkeletonCards } from './SkeletonCards';
 
-type NoParcelsStateProps = { parcels: FieldParcels };
+type NoParcelsStateProps = { projectId: string; parcels: ProjectParcelsState };
 
-/** Says why there is no parcel to show, and what to do next. */
-export function NoParcelsState({ parcels }: NoParcelsStateProps): ReactElement {
+/** Says why a project has no parcels on this phone, and what to do next. */
+export function NoParcelsState({ projectId, parcels }: NoParcelsStateProps): ReactElement {
   const { t } = useTranslation(['field', 'common', 'projects']);
   const navigation = useNavigation<NavigationProp<RootStackParamList>>();
   const { role } = useMember();
   const engine = useSyncEngine();
-  const [, setScope] = useParcelScope();
-  const { projectId, loadState, error } = parcels;
+  const { loadState, error } = parcels;
   const retry = (): void => void engine.pullParcels(projectId);
 
   if (loadState === 'loading') return <SkeletonCards />;
@@ -51,17 +49,6 @@ export function NoParcelsState({ parcels }: NoParcelsStateProps): ReactElement {
         title={t('states.notOnDeviceTitle')}
         message={t('states.notOnDeviceMessage')}
         action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retry }}
-      />
-    );
-  }
-  if (role === 'operator' || parcels.progress.parcelCount > 0) {
-    const showAll = { label: t('states.showAllParcels'), onPress: () => setScope('all') };
-    return (
-      <EmptyState
-        illustration="drone"
-        title={t('states.noneAssignedTitle')}
-        message={t(parcels.isNarrowed ? 'states.noneAssignedAdmin' : 'states.noneAssignedMessage')}
-        action={parcels.isNarrowed ? showAll : undefined}
       />
     );
   }
