@@ -1,36 +1,48 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ParcelMap } from '../../components/map/ParcelMap';
+import { Notice } from '../../components/Notice';
 import { createStyles, useStyles, useTheme } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { SelectionList } from './SelectionList';
-import type { AssignmentModel } from './useAssignment';
+import { type AssignmentModel, EMPTY_FILTER } from './useAssignment';
 
 type SelectionViewProps = { assignment: AssignmentModel };
 
 /** The list covers the map instead of replacing it, so that the map keeps its position. */
 export function SelectionView({ assignment }: SelectionViewProps): ReactElement {
+  const { t } = useTranslation('assignment');
   const styles = useStyles(makeStyles);
   const { radius, sizes, spacing } = useTheme();
-  const { mode, selectedIds, setSelected } = assignment;
+  const {
+    mode,
+    parcels: { shapes },
+    getFilteredParcel,
+    selectedIds,
+    setSelected,
+  } = assignment;
   const isList = mode === 'list';
+  const hasMatches = useMemo(() => shapes.some(getFilteredParcel), [shapes, getFilteredParcel]);
+  const showAll = { label: t('list.reset'), onPress: () => assignment.setFilter(EMPTY_FILTER) };
 
   return (
     <View style={styles.view}>
       <View aria-hidden={isList} style={StyleSheet.absoluteFill}>
         <ParcelMap
-          shapes={assignment.parcels.shapes}
-          getShapeState={assignment.getFilteredParcel}
+          shapes={shapes}
+          getShapeState={getFilteredParcel}
           selectedIds={selectedIds}
           topInset={sizes.touchTarget + spacing.md}
           bottomInset={radius.sheet}
           onShapePress={(shape) => setSelected([shape], !selectedIds.has(shape.id))}
-          onLasso={mode === 'lasso' ? (shapes) => setSelected(shapes, true) : undefined}
+          onLasso={mode === 'lasso' ? (matches) => setSelected(matches, true) : undefined}
         />
       </View>
       <View style={[styles.filters, isList && styles.listBackground]}>
         <FilterChips filter={assignment.filter} onChange={assignment.setFilter} />
+        {!isList && !hasMatches && <Notice message={t('list.noResultsTitle')} action={showAll} />}
       </View>
       {isList && <SelectionList assignment={assignment} />}
     </View>
@@ -40,6 +52,11 @@ export function SelectionView({ assignment }: SelectionViewProps): ReactElement 
 const makeStyles = createStyles(({ colors, radius, spacing }) => ({
   // Extends under the panel's rounded corners.
   view: { flex: 1, marginBottom: -radius.sheet },
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, pointerEvents: 'box-none' },
+  filters: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    pointerEvents: 'box-none',
+  },
   listBackground: { backgroundColor: colors.background, pointerEvents: 'auto' },
 }));
