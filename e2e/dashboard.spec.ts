@@ -1,10 +1,13 @@
 import { importParcels, setStatus } from '../dev/client/projects';
 import { openProjectTab } from './support/dashboard';
+import { FieldPage } from './support/field';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 7: progress follows the area, live on another device', async ({
   admin,
+  openApp,
   openSecondDevice,
+  page: fieldPage,
   project,
   t,
 }) => {
@@ -17,7 +20,10 @@ test('acceptance 7: progress follows the area, live on another device', async ({
   await expect(page.getByTestId('dashboard-progress')).toHaveText('50.0%');
   await expect(page.getByText(t('dashboard:live'))).toBeVisible();
 
-  await setStatus(admin, parcels.slice(2), 'completed');
+  await openApp(admin);
+  const field = new FieldPage(fieldPage, t);
+  await field.openProject(project);
+  await field.advanceParcel(parcels[2]!, 'scheduled', 'started', 'completed');
 
   await expect(page.getByTestId('dashboard-progress')).toHaveText('100.0%');
 });

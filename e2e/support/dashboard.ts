@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Account, addMember, createWorkTeam } from '../../dev/client/accounts';
 import { assignParcels, importParcels, type Project, setStatus } from '../../dev/client/projects';
+import { FieldPage } from './field';
 import type { test } from './fixtures';
 
 export type Translate = Parameters<Parameters<typeof test>[2]>[0]['t'];
@@ -12,8 +13,9 @@ export async function openProjectTab(
   project: Project,
   tab: 'Map' | 'Dashboard' | 'More',
 ): Promise<void> {
-  await page.getByRole('button', { name: project.name }).click();
-  await page.getByRole('tab', { name: t(`tabs.${tab}`) }).click();
+  const field = new FieldPage(page, t);
+  await field.openProject(project);
+  await field.openTab(tab);
 }
 
 /** Fills project with parcels in every status, held by two work teams and three operators. */

@@ -22,7 +22,6 @@ export const assignment: Catalog<typeof source> = {
     allStatuses: 'Any status',
   },
   list: {
-    searchPlaceholder: 'Search number, owner or crop',
     selectAll: 'Select all {{count, number}}',
     noResultsTitle: 'No matching parcels',
     noResultsMessage: 'Try another search or filter.',

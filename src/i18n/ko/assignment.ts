@@ -18,7 +18,6 @@ export const assignment = {
     allStatuses: '모든 상태',
   },
   list: {
-    searchPlaceholder: '지번, 농가, 작물 검색',
     selectAll: '{{count, number}}필지 모두 선택',
     noResultsTitle: '맞는 필지가 없습니다',
     noResultsMessage: '검색어나 조건을 바꿔 보세요.',

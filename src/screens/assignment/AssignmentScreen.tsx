@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
+import { NoParcelsState } from '../../components/NoParcelsState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useProject } from '../../stores/useProjects';
@@ -19,6 +20,7 @@ export function AssignmentScreen({
   const { projectId } = route.params;
   const project = useProject(projectId);
   const assignment = useAssignment(projectId);
+  const { parcels } = assignment;
   const sheetProps = {
     projectId,
     selection: assignment.selection,
@@ -32,11 +34,19 @@ export function AssignmentScreen({
     return count > 0 ? t('unassignedCount', { count }) : t('allAssigned');
   }
 
+  const header = <Header title={t('title')} subtitle={getSubtitle()} onBack={navigation.goBack} />;
+
+  // A partial download is not offered, because selecting all of it would miss parcels.
+  if (parcels.loadState !== 'ready' || parcels.shapes.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoParcelsState projectId={projectId} parcels={parcels} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen
-      layout="fill"
-      header={<Header title={t('title')} subtitle={getSubtitle()} onBack={navigation.goBack} />}
-    >
+    <Screen layout="fill" header={header}>
       <SelectionView assignment={assignment} />
       <SelectionPanel assignment={assignment} />
       {assignment.openSheet === 'assign' && <AssignSheet {...sheetProps} />}

@@ -15,7 +15,7 @@ import { type AssignmentModel, EMPTY_FILTER } from './useAssignment';
 type SelectionListProps = { assignment: AssignmentModel };
 
 export function SelectionList({ assignment }: SelectionListProps): ReactElement {
-  const { t } = useTranslation('assignment');
+  const { t } = useTranslation(['assignment', 'field']);
   const styles = useStyles(makeStyles);
   const { parcels, getFilteredParcel, selectedIds, setSelected } = assignment;
   const [query, setQuery] = useState('');
@@ -37,7 +37,7 @@ export function SelectionList({ assignment }: SelectionListProps): ReactElement 
       <SearchField
         value={query}
         onChangeText={setQuery}
-        placeholder={t('list.searchPlaceholder')}
+        placeholder={t('field:list.searchPlaceholder')}
       />
       {shapes && shapes.length > 0 && (
         <Checkbox
