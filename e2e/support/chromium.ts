@@ -11,7 +11,7 @@ const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => PROGRAM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => PROGRAM_NAMES.map((name) => path.join(directory, name)));
   const executablePath =
     process.env.CHROMIUM_PATH || [...candidates, ...MACOS_PATHS].find(existsSync);
   if (!executablePath) {

@@ -51,8 +51,8 @@ class AdminClient:
     def get_data(self, method, path, **options):
         return self.send_request(method, path, **options).raise_for_status().json()
 
-    def upload_zip(self, zip_path):
-        files = {"file": ("parcels.zip", zip_path.read_bytes())}
+    def upload_zip(self, content):
+        files = {"file": ("parcels.zip", content)}
         return self.send_request("POST", f"/projects/{self.project_id}/import", files=files)
 
     def wait_for_job(self, job):
@@ -64,14 +64,14 @@ class AdminClient:
 
         return wait_until(get_finished_job, RECOVERY_TIMEOUT_SECONDS)
 
-    def preview_zip(self, zip_path):
-        return self.wait_for_job(self.upload_zip(zip_path).raise_for_status().json())
+    def preview_zip(self, content):
+        return self.wait_for_job(self.upload_zip(content).raise_for_status().json())
 
     def confirm_job(self, job):
         return self.get_data("POST", f"/imports/{job['id']}/confirm", json={})
 
-    def import_zip(self, zip_path):
-        self.wait_for_job(self.confirm_job(self.preview_zip(zip_path)))
+    def import_zip(self, content):
+        self.wait_for_job(self.confirm_job(self.preview_zip(content)))
         return self.list_parcels()
 
     def list_parcels(self):

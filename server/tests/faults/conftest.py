@@ -4,13 +4,14 @@ import os
 import subprocess
 import sys
 from contextlib import contextmanager
-from functools import cache
+from functools import cache, partial
 
 import pytest
 from sqlalchemy import NullPool, create_engine, text
 
 from tests.faults.admin_client import AdminClient
 from tests.faults.servers import build_mysql_process, build_redis_process
+from tests.generated_zip import generate_zip
 from tests.processes import (
     LOOPBACK_HOST,
     SERVER_DIRECTORY,
@@ -19,8 +20,6 @@ from tests.processes import (
     build_worker_process,
 )
 from tests.support import wait_until
-
-ZIP_GENERATOR_PATH = SERVER_DIRECTORY.parent / "dev/seed/generate_zip.py"
 
 
 @pytest.fixture(scope="session")
@@ -88,13 +87,7 @@ def admin(worker, beat, api):
 
 @pytest.fixture(scope="session")
 def create_zip(tmp_path_factory):
-    @cache
-    def write_zip(parcel_count):
-        path = tmp_path_factory.mktemp("zip") / "parcels.zip"
-        subprocess.check_call([sys.executable, ZIP_GENERATOR_PATH, path, f"--count={parcel_count}"])
-        return path
-
-    return write_zip
+    return cache(partial(generate_zip, tmp_path_factory.mktemp("zip")))
 
 
 @pytest.fixture
