@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { createStyles, useStyles, useTheme } from '../theme';
+import { useTheme } from '../theme';
+import { ChoiceRow } from './ChoiceRow';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type CheckboxProps = {
   label: string;
@@ -14,45 +12,16 @@ type CheckboxProps = {
   trailing?: ReactElement;
 };
 
-export function Checkbox({
-  label,
-  description,
-  isChecked,
-  onChange,
-  trailing,
-}: CheckboxProps): ReactElement {
-  const styles = useStyles(makeStyles);
+export function Checkbox({ isChecked, onChange, ...rowProps }: CheckboxProps): ReactElement {
   const { colors } = useTheme();
+  const color = isChecked ? colors.primary : colors.textSecondary;
   return (
-    <Touchable
+    <ChoiceRow
+      {...rowProps}
       role="checkbox"
-      accessibilityLabel={label}
-      accessibilityHint={description}
-      aria-checked={isChecked}
+      isChecked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
-    >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        size={26}
-        color={isChecked ? colors.primary : colors.textSecondary}
-      />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description ? <Text variant="secondary">{description}</Text> : null}
-      </View>
-      {trailing}
-    </Touchable>
+      leading={<Icon name={isChecked ? 'checkbox' : 'square-outline'} size={26} color={color} />}
+    />
   );
 }
-
-const makeStyles = createStyles(({ sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
-  },
-  labels: { flex: 1 },
-}));

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { createStyles, useStyles, useTheme } from '../theme';
+import { useTheme } from '../theme';
+import { ChoiceRow } from './ChoiceRow';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export type OptionRowProps = {
   label: string;
@@ -14,51 +12,12 @@ export type OptionRowProps = {
   onPress(): void;
 };
 
-export function OptionRow({
-  label,
-  description,
-  leading,
-  isSelected,
-  onPress,
-}: OptionRowProps): ReactElement {
-  const styles = useStyles(makeStyles);
+export function OptionRow({ isSelected, ...rowProps }: OptionRowProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <Touchable
-      role="radio"
-      accessibilityLabel={label}
-      accessibilityHint={description}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
-      {leading}
-      <View style={styles.labels}>
-        <Text variant="subheading" numberOfLines={2}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="secondary" numberOfLines={2}>
-            {description}
-          </Text>
-        ) : null}
-      </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? colors.primary : colors.placeholder}
-      />
-    </Touchable>
+  const indicator = isSelected ? (
+    <Icon name="checkmark-circle" size={24} color={colors.primary} />
+  ) : (
+    <Icon name="ellipse-outline" size={24} color={colors.placeholder} />
   );
+  return <ChoiceRow {...rowProps} role="radio" isChecked={isSelected} trailing={indicator} />;
 }
-
-const makeStyles = createStyles(({ sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingVertical: spacing.sm,
-  },
-  labels: { flex: 1 },
-}));

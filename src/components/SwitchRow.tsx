@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useStyles } from '../theme';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ChoiceRow } from './ChoiceRow';
 
 type SwitchRowProps = {
   label: string;
@@ -13,45 +12,24 @@ type SwitchRowProps = {
   isDisabled?: boolean;
 };
 
-/** The whole row toggles, which gives a thumb a far larger target than the switch alone. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  isDisabled,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const styles = useStyles(makeStyles);
   return (
-    <Touchable
+    <ChoiceRow
+      {...rowProps}
       role="switch"
-      accessibilityLabel={label}
-      accessibilityHint={description}
-      aria-checked={value}
-      disabled={isDisabled}
+      isChecked={value}
       onPress={() => onChange(!value)}
-      style={[styles.row, isDisabled && styles.disabled]}
-    >
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description ? <Text variant="secondary">{description}</Text> : null}
-      </View>
-      <View style={[styles.track, value && styles.activeTrack]}>
-        <View style={styles.thumb} />
-      </View>
-    </Touchable>
+      trailing={
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <View style={styles.thumb} />
+        </View>
+      }
+    />
   );
 }
 
-const makeStyles = createStyles(({ colors, radius, sizes, spacing, status }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  disabled: { opacity: 0.5 },
-  labels: { flex: 1 },
+const makeStyles = createStyles(({ colors, radius, status }) => ({
   track: {
     width: 52,
     padding: 3,
