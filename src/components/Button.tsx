@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, type Theme, useStyles, useTheme } from '../theme';
-import type { ParcelStatus } from '../types/status';
+import type { ParcelStatus } from '../types/parcel';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

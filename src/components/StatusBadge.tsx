@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../theme';
-import type { ParcelStatus } from '../types/status';
+import type { ParcelStatus } from '../types/parcel';
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
 

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import type { ParcelStatus } from '../types/status';
+import type { ParcelStatus } from '../types/parcel';
 
 export type ColorScheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
