@@ -3,7 +3,12 @@ import fc from 'fast-check';
 
 import { type Account, addMember, createWorkTeam } from '../dev/client/accounts';
 import { getData } from '../dev/client/apiClient';
-import { assignParcels, createProject, downloadParcels, importParcels } from '../dev/client/projects';
+import {
+  assignParcels,
+  createProject,
+  downloadParcels,
+  importParcels,
+} from '../dev/client/projects';
 import { queryMysql } from '../dev/stack/services';
 import { PARCEL_STATUSES } from '../src/domain/status';
 import { findUndoOption } from '../src/domain/undo';
@@ -98,7 +103,10 @@ async function playScenario(team: Team, { steps, clockOffsets }: Scenario): Prom
   const { id: projectId } = await createProject(admin, { workTeamId });
   const rows = Array.from({ length: PARCEL_COUNT }, () => ({ ownerPhone: OWNER_PHONE }));
   const parcels = await importParcels(admin, projectId, { parcels: rows });
-  const targets = [{ assignedTeam: workTeamId }, ...operators.map(({ uid }) => ({ assignee: uid }))];
+  const targets = [
+    { assignedTeam: workTeamId },
+    ...operators.map(({ uid }) => ({ assignee: uid })),
+  ];
   // The first operator has two phones, and the phones alternate between the API processes.
   const phones = [admin, ...operators, operators[0]].map(
     (account, index) => new SimulatedPhone(account, admin.stack.apiUrls[index % 2]!, projectId),

@@ -34,7 +34,11 @@ export async function startPhone(options: PhoneOptions): Promise<HeadlessPhone> 
   const anonymousApi = createAnonymousClient({ apiUrl, http });
   const session = createSessionService({ ...device, anonymousApi });
   const api = createApiClient({ apiUrl, http, tokens: session });
-  const live = createLiveUpdates({ apiUrl, webSocket: new FakeWebSocketAdapter(), tokens: session });
+  const live = createLiveUpdates({
+    apiUrl,
+    webSocket: new FakeWebSocketAdapter(),
+    tokens: session,
+  });
   const sync = createSyncService({ adapters: device, api, session, live });
   const stop = sync.start();
   await (newSession ? session.signIn(newSession) : session.restore());

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/FormTextField';
 import { deleteAccount } from '../../services/api/auth';
 import { useAppContext } from '../../stores/useAppContext';
+import { useSyncEngine } from '../../stores/useSyncEngine';
 import { useToast } from '../../stores/useToast';
 import { DepartureSheet } from './DepartureSheet';
 import { createPasswordSchema } from './formSchemas';
@@ -18,6 +19,7 @@ type DeleteAccountSheetProps = { onClose(): void };
 export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useAppContext();
+  const { queue } = useSyncEngine().data;
   const showToast = useToast();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ password: createPasswordSchema(t) })),
@@ -27,7 +29,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
     mutationFn: (password: string) => deleteAccount(api, password),
     async onSuccess() {
       showToast({ message: t('account.deleted') });
-      await session.signOut();
+      await Promise.all([queue.clear(), session.signOut()]);
     },
   });
 

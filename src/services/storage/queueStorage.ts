@@ -10,6 +10,7 @@ export type QueueStorage = {
   readEntries(): Promise<{ entries: QueueEntry[]; unreadableIds: string[] }>;
   writeEntry(entry: QueueEntry): Promise<void>;
   removeEntries(itemIds: readonly string[]): Promise<void>;
+  removeAllEntries(): Promise<void>;
 };
 
 const FORMAT_VERSION = 1;
@@ -73,5 +74,6 @@ export function createQueueStorage(storage: StorageAdapter, memberUid: string): 
     },
 
     removeEntries: (itemIds) => storage.multiRemove(itemIds.map((id) => prefix + id)),
+    removeAllEntries: async () => storage.multiRemove(await findKeys(storage, prefix)),
   };
 }

@@ -260,3 +260,13 @@ test("a flush in flight is not retried with the next member's token", async () =
   const tokens = phone.adapters.http.getRequests('POST /sync').map((sent) => sent.accessToken);
   expect(tokens).toEqual(['access-1']);
 });
+
+test("clearing removes only the member's own entries", async () => {
+  const { phone } = await startOffline();
+  await phone.advanceStatus('1');
+  phone.adapters.storage.entries.set('queue:21:item', '{}');
+
+  await phone.engine.data.queue.clear();
+
+  expect(phone.listStorageKeys('queue:')).toEqual(['queue:21:item']);
+});

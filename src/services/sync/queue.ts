@@ -24,6 +24,8 @@ export type Queue = {
   /** Takes entries out of `pendingEntries` at once, and resolves when storage has followed. */
   settle(outcomesByItemId: ReadonlyMap<string, ItemOutcome>): Promise<void>;
   dismiss(itemId: string): Promise<void>;
+  /** Discards every entry, sent or not. Only for a member whose account has been deleted. */
+  clear(): Promise<void>;
 };
 
 function isIssue({ outcome }: QueueEntry): boolean {
@@ -53,6 +55,10 @@ export function createQueue(
   let itemsByParcelId = new Map<string, QueueItem[]>();
   let lastSequence = 0;
   let loadPromise: Promise<void> | null = null;
+
+  function reportError(error: unknown): void {
+    crashReporter.reportError(error);
+  }
 
   function publishEntries(pendingEntries: QueueEntry[], newIssueEntries: QueueEntry[] = []): void {
     itemsByParcelId = groupItemsByParcel(pendingEntries);
@@ -103,7 +109,7 @@ export function createQueue(
       await Promise.all([
         queueStorage.removeEntries(finishedEntries.map(({ item }) => item.id)),
         ...issueEntries.map(queueStorage.writeEntry),
-      ]).catch((error: unknown) => crashReporter.reportError(error));
+      ]).catch(reportError);
     },
 
     async dismiss(itemId) {
@@ -115,9 +121,13 @@ export function createQueue(
         issueEntries: issueEntries.filter(({ item }) => item.id !== itemId),
         unreadableIds: unreadableIds.filter((id) => id !== itemId),
       });
-      await queueStorage
-        .removeEntries([itemId])
-        .catch((error: unknown) => crashReporter.reportError(error));
+      await queueStorage.removeEntries([itemId]).catch(reportError);
+    },
+
+    async clear() {
+      itemsByParcelId = new Map();
+      store.setState(store.getInitialState());
+      await queueStorage.removeAllEntries().catch(reportError);
     },
   };
 }
