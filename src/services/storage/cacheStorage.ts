@@ -9,7 +9,7 @@ import { findKeys, parseStoredJson, readValues } from './readStorage';
 export type ProjectManifest = {
   cursor: string | null;
   chunkCount: number;
-  /** True once the first download has reached its last page. */
+  /** False while a download of parcels that the device lacks has pages left. */
   isComplete: boolean;
   /** Parcels that have left the member's scope and are kept for their pending changes. */
   removedIds: string[];
@@ -80,7 +80,8 @@ export function createCacheStorage(
     open: () =>
       mutex.runExclusive(async () => {
         await readManifests();
-        await removeCaches(storage, prefix);
+        // The other caches are never read, so a failure to delete them must not block this one.
+        await removeCaches(storage, prefix).catch(() => undefined);
       }),
 
     close() {
@@ -114,6 +115,7 @@ export function createCacheStorage(
 
     removeProject: (projectId) =>
       mutex.runExclusive(async () => {
+        if (!(projectId in store.getState().manifests)) return;
         await storage.multiRemove([manifestPrefix + projectId]);
         store.setState(({ manifests: { [projectId]: _removed, ...manifests } }) => ({ manifests }));
         await storage.multiRemove(await findKeys(storage, getProjectPrefix(projectId)));

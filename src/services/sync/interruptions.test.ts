@@ -8,9 +8,9 @@ describe('an app that is killed', () => {
   test('right after a tap sends the change once, with one message', async () => {
     const server = createFieldServer();
     const phone = await TestPhone.start(server);
+    phone.engine.data.queue.store.subscribe(phone.app.stop);
 
-    await phone.actions.advanceStatus('1', 'received');
-    phone.app.stop();
+    await phone.advanceStatus('1');
     expect(server.getRecord('1').parcel.status).toBe('received');
     await phone.restart();
 

@@ -25,7 +25,6 @@ type CreateChange = (parcel: Parcel, nowMs: number) => QueueChange | null;
 export function createParcelActions(
   data: MemberData,
   projectId: string,
-  onEnqueue: () => void,
 ): ParcelActions {
   const { adapters, member, queue, statusStore } = data;
 
@@ -52,9 +51,7 @@ export function createParcelActions(
     const item = { ...change, id: adapters.idGenerator.generateId(), createdAt };
     const isStored = await storeItem(parcel, item);
     statusStore.setState({ isStorageFull: !isStored });
-    if (!isStored) return 'storageFull';
-    onEnqueue();
-    return 'saved';
+    return isStored ? 'saved' : 'storageFull';
   }
 
   function runAction(parcelId: string, createChange: CreateChange): Promise<ActionResult> {

@@ -46,10 +46,12 @@ export class ParcelReplica {
   }
 
   applyPage(page: ParcelPage): void {
+    // An import into a stored project arrives as a delta, and is incomplete until its last page.
+    const hasNewParcels = page.parcels.some(({ id }) => !this.cache.getParcel(id));
     page.removedIds.forEach((parcelId) => this.removeParcel(parcelId));
     page.parcels.forEach((parcel) => this.putParcel(parcel));
     this.cache.cursor = page.cursor;
-    this.cache.isComplete ||= !page.hasMore;
+    this.cache.isComplete = !page.hasMore || (this.cache.isComplete && !hasNewParcels);
   }
 
   /** A result only updates a known parcel; pulls decide which parcels there are. */

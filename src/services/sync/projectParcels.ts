@@ -4,7 +4,7 @@ import { ParcelReplica, type ReplicaOptions } from './parcelReplica';
 import { type ParcelSnapshot, ParcelView } from './parcelView';
 
 /**
- * loading: reading storage. downloading: the first download is under way. failed: it stopped and
+ * loading: reading storage. downloading: missing parcels are arriving. failed: it stopped and
  * is retried automatically. notFound: the project was deleted or is no longer visible.
  */
 export type ParcelLoadState = 'loading' | 'downloading' | 'ready' | 'failed' | 'notFound';

@@ -60,6 +60,21 @@ describe('downloads', () => {
     ).toHaveLength(1);
   });
 
+  test('an import into a stored project is incomplete until its last page', async () => {
+    const server = createFieldServer(0);
+    const phone = await TestPhone.start(server, {});
+    server.pageSize = 1;
+    [1, 2].forEach(() => server.addParcel());
+    const respond = jest.fn().mockImplementationOnce(server.handleRequest).mockReturnValue('hang');
+    phone.adapters.http.on(PULL_ROUTE, respond);
+
+    void phone.engine.pullParcels('100');
+    await flushPromises();
+
+    expect(phone.parcels.loadState).toBe('downloading');
+    expect(phone.projects[0]?.isOnDevice).toBe(false);
+  });
+
   test('a change is sent between the pages of a download', async () => {
     const server = createFieldServer();
     const phone = await TestPhone.start(server);

@@ -70,6 +70,9 @@ export function createSyncEngine(options: MemberDataOptions): SyncEngine {
     }
   }
 
+  const unsubscribeFromQueue = queue.store.subscribe((state, previous) => {
+    if (state.pendingEntries.length > previous.pendingEntries.length) void tasks.flushQueue();
+  });
   data.open().catch(handleError);
 
   return {
@@ -90,7 +93,7 @@ export function createSyncEngine(options: MemberDataOptions): SyncEngine {
       };
     },
 
-    createActions: (projectId) => createParcelActions(data, projectId, tasks.flushQueue),
+    createActions: (projectId) => createParcelActions(data, projectId),
 
     handleLiveEvent({ type, projectId }) {
       if (type === 'ready' || type === 'team') void tasks.syncAll();
@@ -100,6 +103,7 @@ export function createSyncEngine(options: MemberDataOptions): SyncEngine {
     },
 
     stop() {
+      unsubscribeFromQueue();
       scheduler.stop();
       throttle.cancelAll();
       data.close();
