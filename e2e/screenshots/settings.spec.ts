@@ -38,7 +38,9 @@ test('settings with unsent changes', async ({
   await context.setOffline(true);
   for (const parcel of parcels) await field.advanceParcel(parcel, 'scheduled', 'started');
   await captureScreen('settings-banner-offline');
-  await page.getByRole('button', { name: t('settings:banner.offlinePending', { count: 6 }) }).click();
+  await page
+    .getByRole('button', { name: t('settings:banner.offlinePending', { count: 6 }) })
+    .click();
   await captureScreen('settings-pending');
 
   await page.getByRole('button', { name: t('settings:signOut.action') }).click();

@@ -56,7 +56,7 @@ async function storeResultParcels(
 export async function flushQueueBatch(data: MemberData): Promise<{ hasMore: boolean }> {
   const { projectList, queue } = data;
   const batch = queue.store.getState().pendingEntries.slice(0, BATCH_SIZE);
-  const results = await sendEntries(data, batch);
+  const results = await data.awaitResponse(sendEntries(data, batch));
   const resultsById = new Map(results.map((result) => [result.id, result]));
   const entries = batch.filter(({ item }) => resultsById.has(item.id));
   if (entries.length === 0) throw new ApiError('unexpectedResponse');

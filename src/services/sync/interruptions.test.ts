@@ -203,3 +203,13 @@ test("a captive portal's page removes no item and replaces no data", async () =>
   expect(phone.projects).toHaveLength(1);
   expect(phone.parcels.shapes).toHaveLength(3);
 });
+
+test('losing the network while a page is being stored counts as offline', async () => {
+  const phone = await TestPhone.start(createFieldServer());
+  const { network, storage } = phone.adapters;
+  jest.spyOn(storage, 'multiSet').mockImplementation(async () => network.setConnected(false));
+
+  await phone.engine.pullParcels('100');
+
+  expect(phone.status.isOnline).toBe(false);
+});

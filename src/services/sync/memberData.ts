@@ -94,6 +94,13 @@ export class MemberData {
     return parcels;
   }
 
+  /** Marks the device online as the response arrives, before any slower storage work. */
+  async awaitResponse<T>(request: Promise<T>): Promise<T> {
+    const response = await request;
+    this.statusStore.setState({ isOnline: true });
+    return response;
+  }
+
   /** A record that cannot be stored stays usable in memory, and the next sync writes it again. */
   async saveRecord<Name extends keyof Records>(name: Name, value: Records[Name]): Promise<void> {
     await this.cacheStorage.writeRecord(name, value).catch(() => undefined);

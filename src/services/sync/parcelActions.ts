@@ -22,10 +22,7 @@ export type ParcelActions = {
 
 type CreateChange = (parcel: Parcel, nowMs: number) => QueueChange | null;
 
-export function createParcelActions(
-  data: MemberData,
-  projectId: string,
-): ParcelActions {
+export function createParcelActions(data: MemberData, projectId: string): ParcelActions {
   const { adapters, member, queue, statusStore } = data;
 
   async function storeItem(parcel: Parcel, item: QueueItem): Promise<boolean> {

@@ -22,7 +22,8 @@ export async function pullParcelPage(
   const isObserved = (): boolean => parcels.observerCount > 0;
   if (isObserved()) await parcels.load();
   const since = parcels.getCursor();
-  const page = await fetchParcelPage(data.api, { memberUid: data.member.uid, projectId, since });
+  const request = fetchParcelPage(data.api, { memberUid: data.member.uid, projectId, since });
+  const page = await data.awaitResponse(request);
   if (data.isClosed) return { hasMore: false };
 
   const isRestart = since === null || page.reset;

@@ -57,7 +57,7 @@ export function createSyncTasks(
       async run() {
         if (!hasPendingEntries()) return DONE;
         const result = await flushQueueBatch(data);
-        statusStore.setState({ isOnline: true, flushError: null });
+        statusStore.setState({ flushError: null });
         onFlushed();
         return result;
       },
@@ -72,20 +72,19 @@ export function createSyncTasks(
       getPriority: () => PRIORITIES[isProjectOpen(projectId) ? 'openProject' : 'otherProject'],
       onError: (error) => parcels.publishError(error),
       async run() {
-        const result = await pullParcelPage(data, projectId).catch(async (error: unknown) => {
+        try {
+          return await pullParcelPage(data, projectId);
+        } catch (error) {
           if (!isProjectNotFound(error)) throw error;
           await discardProject(data, projectId);
           return DONE;
-        });
-        statusStore.setState({ isOnline: true });
-        return result;
+        }
       },
     });
   }
 
   async function updateProjects(): Promise<typeof DONE> {
-    const projects = await fetchProjects(api, memberUid);
-    statusStore.setState({ isOnline: true });
+    const projects = await data.awaitResponse(fetchProjects(api, memberUid));
     projectList.setServerProjects(projects);
     await data.saveRecord('projects', projects);
     for (const storedId of Object.keys(cacheStorage.store.getState().manifests)) {
@@ -111,7 +110,7 @@ export function createSyncTasks(
       key: 'directory',
       getPriority: () => PRIORITIES.directory,
       async run() {
-        const directory = await fetchDirectory(api, memberUid);
+        const directory = await data.awaitResponse(fetchDirectory(api, memberUid));
         data.directoryStore.setState(directory);
         await data.saveRecord('directory', directory);
         return DONE;
