@@ -1,1 +1,3 @@
-export type ParcelStatus = 'received' | 'scheduled' | 'started' | 'completed';
+import type { components } from './api.generated';
+
+export type ParcelStatus = components['schemas']['ParcelStatus'];

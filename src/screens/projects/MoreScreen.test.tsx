@@ -4,6 +4,9 @@ import { renderApp } from '../../testing/renderApp';
 import { FakeServer } from '../../testing/server/fakeServer';
 import type { Role } from '../../types/session';
 
+// The tab navigator updates itself on a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const ROW_TITLES = [
   'Import parcels',
   'Assignment',
