@@ -9,14 +9,22 @@ from structlog.typing import EventDict, Processor, WrappedLogger
 from skydure.settings import get_settings
 
 MOBILE_NUMBER_PATTERN = re.compile(r"(?<!\d)(\+?82[- ]?|0)10[- ]?\d{4}[- ]?\d{4}(?!\d)")
+QUERY_STRING_PATTERN = re.compile(r"\?\S*")
 
 
 def redact_phone_numbers(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
-    """Covers values that the application does not control: access logs and exception messages."""
+    """Covers values that the application does not control, such as exception messages."""
     return {
         key: MOBILE_NUMBER_PATTERN.sub("[phone]", value) if isinstance(value, str) else value
         for key, value in event.items()
     }
+
+
+def remove_query_string(record: logging.LogRecord) -> bool:
+    """Filters uvicorn's access log, where a search parameter holds an owner's name or number."""
+    record.msg = QUERY_STRING_PATTERN.sub("", record.getMessage())
+    record.args = ()
+    return True
 
 
 def configure_logging() -> None:
@@ -46,3 +54,4 @@ def configure_logging() -> None:
         uvicorn_logger.handlers.clear()
         uvicorn_logger.propagate = True
         uvicorn_logger.setLevel(logging.NOTSET)
+    logging.getLogger("uvicorn.access").addFilter(remove_query_string)

@@ -2,6 +2,7 @@
 
 import skydure.auth.models
 import skydure.imports.models
+import skydure.mail.models
 import skydure.messages.models
 import skydure.parcels.models
 import skydure.projects.models

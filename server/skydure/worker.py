@@ -2,6 +2,7 @@
 
 import skydure.auth.tasks
 import skydure.imports.tasks
+import skydure.mail.tasks
 import skydure.messages.tasks
 import skydure.models
 import skydure.teams.tasks  # noqa: F401

@@ -29,6 +29,7 @@ os.environ.update(
     ),
     REDIS_KEY_PREFIX=f"{RUN_NAME}:",
     SIGNING_SECRET=secrets.token_hex(32),
+    PASSWORD_HASH_ROUNDS="4",
     TZ="UTC",
 )
 
