@@ -12,20 +12,20 @@ export const auth: Catalog<typeof source> = {
   validation: {
     email: 'Check the e-mail address.',
     password: 'Enter your password.',
-    passwordPolicy: 'Meet all of the rules below.',
+    passwordPolicy: 'Meet all of the rules above.',
     name: 'Enter a name.',
     code: 'Enter the 8-character code from the e-mail.',
   },
   passwordRules: {
-    length: 'At least 10 characters',
+    length: '10+ characters',
     letter: 'Includes a letter',
     digit: 'Includes a digit',
-    notEmail: 'Not your e-mail address',
+    notEmail: 'Not your e-mail',
     met: '{{rule}}: met',
     unmet: '{{rule}}: not met',
   },
   signIn: {
-    tagline: 'Every parcel at a glance. Every farmer informed.',
+    tagline: 'Every parcel at a glance.\nEvery farmer informed.',
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
     sessionEnded: 'You were signed out. Sign in again to carry on.',
@@ -55,7 +55,7 @@ export const auth: Catalog<typeof source> = {
     message: 'Ask your manager to invite {{email}}.',
     code: 'Invitation code',
     join: 'Join team',
-    createDescription: 'If you manage the projects yourself',
+    createDescription: 'If you run the projects',
   },
   deactivated: {
     title: 'Your access is turned off',
@@ -90,7 +90,7 @@ export const auth: Catalog<typeof source> = {
     leaveConfirm: 'Leave',
     left: 'You left the team.',
     delete: 'Delete account',
-    deleteDescription: 'Erase your name and e-mail for good',
+    deleteDescription: 'Erase your name and e-mail',
     deleteTitle: 'Delete your account?',
     deleteMessage:
       'Your name and e-mail are erased, and this cannot be undone. Your work history stays with the team, without your name.',

@@ -3,7 +3,7 @@ import type { team as source } from '../ko/team';
 
 export const team: Catalog<typeof source> = {
   title: 'Team management',
-  sections: { members: 'Members', workTeams: 'Work teams', invitations: 'Invitations' },
+  sections: { members: 'Members', workTeams: 'Work teams', invitations: 'Invites' },
   figures: { members: 'Active', workTeams: 'Work teams', invitations: 'Invited' },
   stale: 'Could not update. This is the last list received.',
   saved: 'Saved.',
@@ -12,10 +12,10 @@ export const team: Catalog<typeof source> = {
     roleDescriptions: {
       admin: 'Manages projects, texts and members',
       operator: 'Updates the parcels assigned to them',
-      collaborator: 'Views the map and dashboard of chosen projects',
+      collaborator: 'Only views the projects you choose',
     },
     workTeam: 'Work team',
-    noWorkTeam: 'No work team',
+    noWorkTeam: 'None',
     projects: 'Projects they can see',
     noProjects: 'There are no projects yet. Create one, then choose it here.',
     projectCount: '{{count, number}} projects',

@@ -9,7 +9,7 @@ export const auth = {
   validation: {
     email: '이메일 주소를 확인해 주세요.',
     password: '비밀번호를 입력해 주세요.',
-    passwordPolicy: '아래 조건을 모두 채워 주세요.',
+    passwordPolicy: '위 조건을 모두 채워 주세요.',
     name: '이름을 입력해 주세요.',
     code: '메일로 받은 8자리 코드를 입력해 주세요.',
   },

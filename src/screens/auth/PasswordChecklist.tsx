@@ -44,6 +44,6 @@ export function PasswordChecklist({ password, email }: PasswordChecklistProps): 
 }
 
 const makeStyles = createStyles(({ spacing }) => ({
-  list: { gap: spacing.xs },
-  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: '50%' },
 }));

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -16,8 +15,8 @@ import { useAppContext } from '../../stores/useAppContext';
 import { useToast } from '../../stores/useToast';
 import { FormIntro } from './FormIntro';
 import { addPasswordPolicy, createCodeSchema } from './formSchemas';
-import { CODE_INPUT_PROPS, NEXT_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { PasswordChecklist } from './PasswordChecklist';
+import { CODE_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
 import { useSessionForm } from './useSessionForm';
 
 type ResetCodeStepProps = { email: string; onBack(): void };
@@ -34,7 +33,6 @@ export function ResetCodeStep({ email, onBack }: ResetCodeStepProps): ReactEleme
     requestSession: confirmPasswordReset,
     onSuccess: () => showToast({ message: t('reset.done') }),
   });
-  const password = useWatch({ control: form.control, name: 'password' });
   const resend = useMutation({
     mutationFn: () => requestPasswordReset(api, email),
     onSuccess: () => showToast({ message: t('reset.resent') }),
@@ -63,15 +61,13 @@ export function ResetCodeStep({ email, onBack }: ResetCodeStepProps): ReactEleme
           label={t('reset.code')}
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormTextField
-          {...PASSWORD_INPUT_PROPS}
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('fields.newPassword')}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
+          email={email}
+          onSubmit={form.submit}
         />
-        <PasswordChecklist password={password} email={email} />
       </Card>
       <InlineError message={resend.error && translateError(resend.error)} />
       <Button

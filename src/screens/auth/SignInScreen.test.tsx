@@ -85,7 +85,7 @@ describe('sign-up', () => {
 
     await fillSignUp('paddy1');
 
-    expect(screen.getByLabelText('At least 10 characters: not met')).toBeOnTheScreen();
+    expect(screen.getByLabelText('10+ characters: not met')).toBeOnTheScreen();
     expect(screen.getByLabelText('Includes a digit: met')).toBeOnTheScreen();
   });
 
@@ -95,8 +95,8 @@ describe('sign-up', () => {
 
     await pressButton('Create account');
 
-    expect(screen.getByText('Meet all of the rules below.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Not your e-mail address: not met')).toBeOnTheScreen();
+    expect(screen.getByText('Meet all of the rules above.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Not your e-mail: not met')).toBeOnTheScreen();
     expect(listBodies('POST /auth/signup')).toEqual([]);
   });
 

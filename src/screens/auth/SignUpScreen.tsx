@@ -14,8 +14,8 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { signUp } from '../../services/api/auth';
 import { FormIntro } from './FormIntro';
 import { addPasswordPolicy, createEmailSchema, createNameSchema } from './formSchemas';
-import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { PasswordChecklist } from './PasswordChecklist';
+import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
 import { useSessionForm } from './useSessionForm';
 
 export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactElement {
@@ -30,7 +30,7 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
     defaultValues: { displayName: '', email: '', password: '' },
     requestSession: signUp,
   });
-  const [email, password] = useWatch({ control: form.control, name: ['email', 'password'] });
+  const email = useWatch({ control: form.control, name: 'email' });
 
   return (
     <Screen
@@ -63,15 +63,13 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
           textContentType="username"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormTextField
-          {...PASSWORD_INPUT_PROPS}
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('fields.password')}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
+          email={email}
+          onSubmit={form.submit}
         />
-        <PasswordChecklist password={password} email={email} />
       </Card>
     </Screen>
   );

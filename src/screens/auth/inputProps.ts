@@ -29,7 +29,7 @@ export const CODE_INPUT_PROPS = {
   // Opens the Latin layout on a phone whose default keyboard is Korean.
   inputMode: 'email',
   maxLength: MAX_CODE_LENGTH,
-  placeholder: 'ABCD-2345',
+  placeholder: 'XXXX-XXXX',
 } satisfies InputProps;
 
 /** Keeps the keyboard open while the return key moves to the next field. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipRow } from '../../components/ChipRow';
+import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
@@ -37,16 +37,11 @@ export function AccessFields({ value, onChange, workTeams }: AccessFieldsProps):
       {!isCollaborator && workTeams.length > 0 && (
         <View style={styles.field}>
           <Text variant="label">{t('access.workTeam')}</Text>
-          <ChipRow
-            isOnSurface
-            options={[
-              { value: null, label: t('access.noWorkTeam') },
-              ...workTeams.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={value.workTeamId}
-            onChange={(workTeamId) => onChange({ ...value, workTeamId })}
-          />
-        </View>
+          <View style={styles.chips}>
+{[{ id: null, name: t('access.noWorkTeam') }, ...workTeams].map(({ id, name }) => (
+<Chip key={String(id)} isOnSurface label={name} isSelected={id === value.workTeamId} onPress={() => onChange({ ...value, workTeamId: id })} />
+))}
+</View></View>
       )}
       {isCollaborator && projects.length > 0 && (
         <CheckboxGroup
@@ -67,4 +62,5 @@ export function AccessFields({ value, onChange, workTeams }: AccessFieldsProps):
   );
 }
 
-const makeStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.sm } }));
+const makeStyles = createStyles(({ spacing }) => ({
+ field: { gap: spacing.sm }, chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } }));

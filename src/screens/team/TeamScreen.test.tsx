@@ -211,7 +211,7 @@ describe('invitations', () => {
   ])('labels an invitation with %j as %s', async (overrides, expectedLabel) => {
     await openTeam({ invitations: [{ ...INVITATION, ...overrides }] });
 
-    await pressButton('Invitations');
+    await pressButton('Invites');
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
@@ -221,7 +221,7 @@ describe('invitations', () => {
     ['Revoke invitation', 'DELETE /invitations/30'],
   ])('"%s" sends %s', async (label, route) => {
     const listBodies = (await openTeam()).recordBodies(route);
-    await pressButton('Invitations');
+    await pressButton('Invites');
     await pressButton(/seoyeon@example.com/);
 
     await pressButton(label);

@@ -29,6 +29,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
 
   return (
     <Screen
+ layout="scrollWithHeader"
       header={
         <Header
           title={t('title')}
