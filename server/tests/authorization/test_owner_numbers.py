@@ -12,15 +12,18 @@ READ_ROUTES = [route for route in ROUTES if route.name.startswith("GET ")]
 
 
 @pytest.mark.parametrize(
-    "column_map",
+    ("column_map", "expected_state"),
     [
-        {"parcelNo": [0], "ownerName": 1, "ownerPhone": 2, "crop": 3, "address": 4},
-        {"parcelNo": [0], "ownerName": 2, "crop": 2, "address": 2},
-        {"parcelNo": [0, 2]},
+        ({"parcelNo": [0], "ownerName": 1, "ownerPhone": 2, "crop": 3, "address": 4}, "confirmed"),
+        ({"parcelNo": [0], "ownerName": 2, "crop": 2, "address": 2}, "confirmed"),
+        # Every row is rejected, so there is nothing to confirm.
+        ({"parcelNo": [0, 2]}, "previewReady"),
     ],
     ids=["numbers in text cells", "phone column as text", "phone column in the key"],
 )
-def test_no_mapping_exposes_a_number_from_the_file(client, send_request, own, column_map):
+def test_no_mapping_exposes_a_number_from_the_file(
+    client, send_request, own, column_map, expected_state
+):
     headers = own.get_headers("admin")
     response = client.put(f"/imports/{own.job_id}/column-map", json=column_map, headers=headers)
     assert response.is_success, response.text
@@ -28,9 +31,10 @@ def test_no_mapping_exposes_a_number_from_the_file(client, send_request, own, co
     for route in READ_ROUTES:
         send_request(build_request(route, own), headers)
 
-    confirmation = client.post(f"/imports/{own.job_id}/confirm", json={}, headers=headers)
+    client.post(f"/imports/{own.job_id}/confirm", json={}, headers=headers)
+    process_job(int(own.job_id))
 
-    assert confirmation.json()["state"] == "confirmed"
+    assert client.get(f"/imports/{own.job_id}", headers=headers).json()["state"] == expected_state
     for route in READ_ROUTES:
         send_request(build_request(route, own), headers)
 

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from skydure.teams.models import FormerWorkTeamMembership, Member
 from tests.accounts import get_error, run_concurrently
 from tests.factories import build_headers
+from tests.sync.support import build_change
 
 
 def update_member(client, admin, member, **body):
@@ -186,3 +187,28 @@ def test_reactivation_restores_access(client, admin, operator, project):
     client.post(f"/members/{operator.id}/reactivate", headers=build_headers(admin))
 
     assert list_project_ids(client, operator) == [str(project.id)]
+
+
+def test_team_changes_do_not_deadlock_with_parcel_writes(client, factory, team, admin, operator):
+    admin_headers, operator_headers = build_headers(admin), build_headers(operator)
+    member_path = f"/members/{operator.id}"
+    requests = []
+    for index in range(6):
+        parcel = factory.create_parcel(factory.create_project(admin), assignee_id=operator.id)
+        access = {
+            "role": "operator",
+            "workTeamId": str(factory.create_work_team(team, str(index)).id),
+        }
+        assignment = {"parcelIds": [str(parcel.id)], "assignee": str(admin.id)}
+        requests += [
+            partial(client.post, "/sync", json=[build_change(parcel)], headers=operator_headers),
+            partial(client.put, member_path, json=access, headers=admin_headers),
+            partial(
+                client.post,
+                f"/projects/{parcel.project_id}/assignments",
+                json=assignment,
+                headers=admin_headers,
+            ),
+        ]
+
+    assert {response.status_code for response in run_concurrently(*requests)} == {200}

@@ -38,10 +38,17 @@ export function AccessFields({ value, onChange, workTeams }: AccessFieldsProps):
         <View style={styles.field}>
           <Text variant="label">{t('access.workTeam')}</Text>
           <View style={styles.chips}>
-{[{ id: null, name: t('access.noWorkTeam') }, ...workTeams].map(({ id, name }) => (
-<Chip key={String(id)} isOnSurface label={name} isSelected={id === value.workTeamId} onPress={() => onChange({ ...value, workTeamId: id })} />
-))}
-</View></View>
+            {[{ id: null, name: t('access.noWorkTeam') }, ...workTeams].map(({ id, name }) => (
+              <Chip
+                key={String(id)}
+                isOnSurface
+                label={name}
+                isSelected={id === value.workTeamId}
+                onPress={() => onChange({ ...value, workTeamId: id })}
+              />
+            ))}
+          </View>
+        </View>
       )}
       {isCollaborator && projects.length > 0 && (
         <CheckboxGroup
@@ -63,4 +70,6 @@ export function AccessFields({ value, onChange, workTeams }: AccessFieldsProps):
 }
 
 const makeStyles = createStyles(({ spacing }) => ({
- field: { gap: spacing.sm }, chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } }));
+  field: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

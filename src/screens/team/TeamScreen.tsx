@@ -29,7 +29,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
 
   return (
     <Screen
- layout="scrollWithHeader"
+      layout="scrollWithHeader"
       header={
         <Header
           title={t('title')}
