@@ -1,15 +1,14 @@
 """The second step of a job: writing the staged parcels. The caller holds the project's lock."""
 
-from sqlalchemy import false, select, text, update
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from skydure.clock import get_current_time
-from skydure.imports.merge import ParcelValues
 from skydure.imports.models import ImportJob
 from skydure.imports.plan import ImportPlan, Outcome, PlannedParcel, build_plan
 from skydure.imports.schemas import ColumnMap, ImportDiff
 from skydure.imports.staging import load_content
+from skydure.imports.upsert import upsert_parcels
 from skydure.messages.models import MessageTemplate
 from skydure.messages.outgoing import refresh_unsent_messages
 from skydure.parcels.events import record_events
@@ -34,7 +33,7 @@ def apply_job(session: Session, project: Project, job: ImportJob) -> ImportDiff:
     removed_ids = plan.removable_ids if job.remove_missing else set()
     if changed or removed_ids:
         increment_revision(session, project)
-        upsert_parcels(session, project, job, changed)
+        upsert_parcels(session, project=project, member_id=job.member_id, parcels=changed)
         remove_parcels(session, project, removed_ids)
         if not plan.is_first_import:
             refresh_unsent_messages(session, project=project)
@@ -57,31 +56,6 @@ def remember_imported_phones(session: Session, plan: ImportPlan) -> None:
     ]
     if rows:
         session.execute(update(Parcel), rows)
-
-
-def upsert_parcels(
-    session: Session, project: Project, job: ImportJob, parcels: list[PlannedParcel]
-) -> None:
-    """An existing parcel keeps its status, assignment, note and who changed them last."""
-    if not parcels:
-        return
-    statement = insert(Parcel).values(
-        project_id=project.id,
-        team_id=project.team_id,
-        assigned_team_id=project.work_team_id,
-        updated_at=get_current_time(),
-        updated_by=job.member_id,
-        revision=project.revision,
-    )
-    # PyMySQL batches the rows only if this clause has no bound parameter.
-    statement = statement.on_duplicate_key_update(
-        {name: statement.inserted[name] for name in (*ParcelValues._fields, "revision")}
-        | {"version": Parcel.version + text("1"), "removed": false()}
-    )
-    session.connection().execute(
-        statement,
-        [planned.values._asdict() | {"parcel_no": planned.parcel.parcel_no} for planned in parcels],
-    )
 
 
 def remove_parcels(session: Session, project: Project, parcel_ids: set[int]) -> None:

@@ -58,7 +58,7 @@ def list_parameters(crs: CRS) -> dict[str, float]:
         "inverse_flattening": round(ellipsoid.inverse_flattening, 3),
         "prime_meridian": crs.prime_meridian.longitude,
         "metres_per_unit": crs.axis_info[0].unit_conversion_factor,
-        **{parameter.code: parameter.value for parameter in projection.params},
+        **{parameter.code: float(parameter.value) for parameter in projection.params},
     }
 
 

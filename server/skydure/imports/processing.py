@@ -1,5 +1,6 @@
 """Runs a job's queued step at most once at a time, and until it has an outcome."""
 
+import gc
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
@@ -34,7 +35,7 @@ def process_job(job_id: int) -> None:
         if job is None:
             return
         try:
-            with report_full_store():
+            with report_full_store(), pause_garbage_collection():
                 run_step(job)
         except ImportFileError as error:
             fail_job(job, error)
@@ -58,6 +59,16 @@ def hold_worker_lock(job_id: int) -> Iterator[bool]:
             yield bool(connection.scalar(select(func.get_lock(name, LOCK_TIMEOUT_SECONDS))))
         finally:
             connection.execute(select(func.release_lock(name)))
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """A step creates many objects and few cycles, so collections would waste a quarter of it."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def start_attempt(job_id: int) -> ImportJob | None:

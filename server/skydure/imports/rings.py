@@ -51,7 +51,7 @@ def read_rings(layer: LayerFiles, *, record_indexes: list[int], record_count: in
                     raise ImportFileError(ImportErrorCode.CORRUPT_FILE)
                 points = shape.points[start:stop]
                 if len(points) >= MIN_RING_VERTEX_COUNT:
-                    values.extend(chain.from_iterable(points))  # type: ignore[arg-type]
+                    values.extend(chain.from_iterable(points))
                     vertex_counts.append(len(points))
                     shape_indexes.append(shape_index)
     return Rings(

@@ -44,7 +44,7 @@ def get_latest_import_job(
 ) -> ImportJobResponse | None:
     project = get_project(session, caller=caller, project_id=project_id)
     job = find_latest_job(session, project.id)
-    return job and build_job_response(session, job)
+    return None if job is None else build_job_response(session, job)
 
 
 @router.get("/imports/{job_id}")

@@ -41,7 +41,8 @@ def suggest_column_map(table: AttributeTable) -> ColumnMap:
     owner_columns = [
         index
         for index in find_named_columns(table, *OWNER_NAMES)
-        if is_typical(table, index, PERSON_NAME_PATTERN.match)
+        if not PHONE_NAMES.search(table.names[index])
+        and is_typical(table, index, PERSON_NAME_PATTERN.match)
     ]
     full_address_columns = [
         index for index in address_columns if is_typical(table, index, FULL_ADDRESS_PATTERN.search)
