@@ -4,7 +4,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../stack/environment';
+import { EXPO_SETTINGS, ROOT_DIRECTORY } from '../stack/environment';
 import { runCommand } from '../stack/teardown';
 
 const PLATFORMS = ['android', 'ios'];
@@ -23,7 +23,7 @@ function exportBundles(outputDirectory: string): void {
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   execFileSync('npx', hasHermesCompiler ? args : [...args, '--no-bytecode'], {
     cwd: ROOT_DIRECTORY,
-    env: { ...process.env, ...PLACEHOLDER_SETTINGS, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...PLACEHOLDER_SETTINGS, ...EXPO_SETTINGS },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -1,4 +1,4 @@
-import { ROOT_DIRECTORY } from '../stack/environment';
+import { EXPO_SETTINGS, ROOT_DIRECTORY } from '../stack/environment';
 import { startProcess, waitForUrl, type ManagedProcess } from '../stack/processes';
 import type { Teardown } from '../stack/teardown';
 
@@ -10,12 +10,14 @@ type MetroOptions = {
   onOutput(line: string): void;
 };
 
+// The start-up banner repeats the summary.
+const BANNER_PATTERN = /^\[\w+\] ($|Networking|Starting|Skipping|Waiting on|Logs for)/;
+
 export async function startMetro(
   { target, port, isLan, apiUrl, onOutput }: MetroOptions,
   teardown: Teardown,
 ): Promise<ManagedProcess> {
   const projectArguments = target === 'phone' ? ['.', '--dev-client'] : ['dev'];
-  let isReady = false;
   const metro = await startProcess({
     name: target,
     command: [
@@ -24,12 +26,10 @@ export async function startMetro(
       ...['start', ...projectArguments, `--port=${port}`, isLan ? '--lan' : '--localhost'],
     ],
     directory: ROOT_DIRECTORY,
-    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
-    // The start-up banner repeats the summary. A failed start reports its output.
-    onOutput: (line) => isReady && onOutput(line),
+    environment: { ...EXPO_SETTINGS, EXPO_PUBLIC_API_URL: apiUrl },
+    onOutput: (line) => BANNER_PATTERN.test(line) || onOutput(line),
   });
   teardown.add(metro.stop);
   await Promise.race([waitForUrl(`http://localhost:${port}/status`), metro.failure]);
-  isReady = true;
   return metro;
 }

@@ -39,7 +39,7 @@ async function deleteState(): Promise<void> {
 function printSummary(host: string): void {
   const rows = [
     ['Browser preview', `http://localhost:${PORTS.preview}`],
-    ['Metro (phone)', `http://${host}:${PORTS.phone}`],
+    ['Metro (phone)', `http://${host === LOOPBACK_HOST ? 'localhost' : host}:${PORTS.phone}`],
     ['API', `http://${host}:${PORTS.api} (reference at /docs)`],
     ['Sample zip', path.relative(process.cwd(), SAMPLE_ZIP_PATH)],
     ...Object.entries(TEST_LOGINS).map(([role, { email }]) => [`Login: ${role}`, email]),

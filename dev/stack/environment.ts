@@ -8,6 +8,13 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export type Environment = Record<string, string>;
 
+/** Keeps the Expo CLI off the network, and from writing a second tsconfig.json into dev/. */
+export const EXPO_SETTINGS: Environment = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
 // A variable that is already set takes precedence over the file.
 const environmentPath = path.join(ROOT_DIRECTORY, '.env');
 if (existsSync(environmentPath)) {

@@ -43,6 +43,8 @@ export type Stack = StackAddress & {
 const DEFAULT_SETTINGS: Environment = {
   CORS_ORIGINS: '["*"]',
   LOG_LEVEL: 'WARNING',
+  // Containers and CI run as root, which Celery warns about at length.
+  PYTHONWARNINGS: "ignore:You're running the worker with superuser",
   MAIL_FROM: 'skydure@example.com',
   SEND_WINDOW_START_HOUR: '0',
   SEND_WINDOW_END_HOUR: '24',

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-import { LOOPBACK_HOST, ROOT_DIRECTORY } from '../../dev/stack/environment';
+import { EXPO_SETTINGS, LOOPBACK_HOST, ROOT_DIRECTORY } from '../../dev/stack/environment';
 import { runProgram } from '../../dev/stack/processes';
 import type { Teardown } from '../../dev/stack/teardown';
 
@@ -34,7 +34,7 @@ export async function servePreview(teardown: Teardown): Promise<string> {
     console.log('Building the preview');
     await runProgram('npx', ['expo', 'export', '--platform=web', '--no-minify'], {
       cwd: path.dirname(BUILD_DIRECTORY),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...EXPO_SETTINGS },
     });
   }
   const server = createServer(sirv(BUILD_DIRECTORY)).listen(0, LOOPBACK_HOST);
