@@ -10,6 +10,8 @@ from skydure.settings import get_settings
 
 DEFAULT_QUEUE = "default"
 MESSAGES_QUEUE = "messages"
+# A child keeps the memory of its largest import, so it is replaced after one that exceeds this.
+MAX_CHILD_MEMORY_KILOBYTES = 400_000
 
 
 def build_celery_config() -> dict[str, Any]:
@@ -19,15 +21,17 @@ def build_celery_config() -> dict[str, Any]:
         "broker_connection_max_retries": None,
         "broker_transport_options": {
             "global_keyprefix": settings.redis_key_prefix,
+            # These three and task_publish_retry make .delay() fail at once without Redis.
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
-            "max_retries": 0,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "max_retries": 0,
         },
         "task_default_queue": DEFAULT_QUEUE,
         "task_acks_late": True,
         "task_reject_on_worker_lost": True,
         "task_ignore_result": True,
         "task_publish_retry": False,
+        "worker_max_memory_per_child": MAX_CHILD_MEMORY_KILOBYTES,
         "worker_prefetch_multiplier": 1,
     }
 
