@@ -11,6 +11,13 @@ from skydure.parcels.status import ParcelStatus
 MAX_BODY_BYTES = 2000
 MAX_PROVIDER_ID_LENGTH = 64
 
+# Queries name their index: a bulk change or a drained backlog leaves MySQL's statistics far off,
+# and it then scans a whole project for one row.
+PARCEL_INDEX = "uq_outgoing_messages_parcel_id_status_event_id"
+PROJECT_INDEX = "ix_outgoing_messages_project_id"
+STATE_INDEX = "ix_outgoing_messages_state_project_id"
+DUE_INDEX = "ix_outgoing_messages_state_project_id_send_after"
+
 
 class MessageState(StrEnum):
     QUEUED = "queued"
@@ -49,12 +56,12 @@ class OutgoingMessage(Base):
 
     __tablename__ = "outgoing_messages"
     __table_args__ = (
-        UniqueConstraint("parcel_id", "status", "event_id"),
-        Index(None, "project_id"),
+        UniqueConstraint("parcel_id", "status", "event_id", name=PARCEL_INDEX),
+        Index(PROJECT_INDEX, "project_id"),
         # state comes first so that the foreign key cannot use these indexes. If it did, each
         # state change by the gateway would wait for the project's lock.
-        Index(None, "state", "project_id"),
-        Index(None, "state", "project_id", "send_after"),
+        Index(STATE_INDEX, "state", "project_id"),
+        Index(DUE_INDEX, "state", "project_id", "send_after"),
         Index(None, "provider_id"),
         TABLE_OPTIONS,
     )

@@ -1,16 +1,19 @@
-"""Reads a project's messages within the caller's scope."""
+"""Builds the Outbox's pages and counts."""
 
-import unicodedata
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, false, func, or_, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
 from skydure.clock import get_current_time
 from skydure.messages.heartbeat import is_gateway_reachable
-from skydure.messages.models import MessageState, OutgoingMessage
+from skydure.messages.models import (
+    MessageState,
+    OutgoingMessage,
+)
+from skydure.messages.outbox_filter import select_message_ids
 from skydure.messages.schemas import (
     MessageResponse,
     OutboxCounts,
@@ -29,53 +32,29 @@ from skydure.messages.sending_rules import (
 from skydure.messages.settings import get_message_settings
 from skydure.parcels.models import Parcel
 from skydure.parcels.phones import mask_phone
-from skydure.parcels.scope import build_parcel_scope
-from skydure.projects.access import get_project
-from skydure.teams.models import Role, Team
+from skydure.teams.models import Team
 
 PAGE_SIZE = 30
 
 
-def build_conditions(caller: Caller, query: OutboxFilter) -> list[ColumnElement[bool]]:
-    conditions = [OutgoingMessage.project_id == query.project_id]
-    parcel_ids = select(Parcel.id).where(Parcel.project_id == query.project_id)
-    if caller.role is Role.OPERATOR:
-        own_ids = parcel_ids.where(Parcel.removed == false(), build_parcel_scope(caller))
-        conditions.append(OutgoingMessage.parcel_id.in_(own_ids))
-    if query.parcel_id is not None:
-        conditions.append(OutgoingMessage.parcel_id == query.parcel_id)
-    for term in unicodedata.normalize("NFC", query.search).split():
-        columns = (Parcel.owner_name, Parcel.display_label, Parcel.parcel_no)
-        is_match = or_(*(column.icontains(term, autoescape=True) for column in columns))
-        conditions.append(
-            or_(
-                OutgoingMessage.parcel_id.in_(parcel_ids.where(is_match)),
-                OutgoingMessage.owner_name.icontains(term, autoescape=True),
-            )
-        )
-    return conditions
-
-
 def count_messages(session: Session, *, caller: Caller, query: OutboxFilter) -> OutboxCounts:
-    get_project(session, caller=caller, project_id=query.project_id)
+    # Listing the states turns the count into one index range per state.
+    message_ids = select_message_ids(session, caller, query, states=list(MessageState))
     rows = session.execute(
-        select(OutgoingMessage.state, func.count())
-        # Listing the states lets MySQL read only the (state, project_id) index.
-        .where(OutgoingMessage.state.in_(MessageState), *build_conditions(caller, query))
-        .group_by(OutgoingMessage.state)
+        message_ids.with_only_columns(OutgoingMessage.state, func.count()).group_by(
+            OutgoingMessage.state
+        )
     )
     return OutboxCounts(**dict.fromkeys(MessageState, 0) | dict(rows.all()))
 
 
 def list_messages(session: Session, *, caller: Caller, query: OutboxQuery) -> OutboxPage:
-    get_project(session, caller=caller, project_id=query.project_id)
-    conditions = build_conditions(caller, query)
-    if query.state is not None:
-        conditions.append(OutgoingMessage.state == query.state)
+    statement = select_message_ids(
+        session, caller, query, states=[query.state] if query.state else []
+    )
     if query.cursor is not None:
-        conditions.append(OutgoingMessage.id < query.cursor)
-    newest_first = select(OutgoingMessage.id).where(*conditions).order_by(OutgoingMessage.id.desc())
-    ids = session.scalars(newest_first.limit(PAGE_SIZE + 1)).all()
+        statement = statement.where(OutgoingMessage.id < query.cursor)
+    ids = session.scalars(statement.order_by(OutgoingMessage.id.desc()).limit(PAGE_SIZE + 1)).all()
     page_ids = ids[:PAGE_SIZE]
     return OutboxPage(
         messages=load_message_responses(session, team_id=caller.team_id, message_ids=page_ids),

@@ -106,15 +106,13 @@ def cancel_event_message(
 def refresh_unsent_messages(session: Session, *, project: Project) -> None:
     """Call it after a re-upload. A new owner needs no write, since a submit reads the parcel."""
     session.flush()
-    is_of_parcel = and_(OutgoingMessage.parcel_id == Parcel.id, Parcel.project_id == project.id)
-    removed_ids = session.scalars(select(Parcel.id).filter_by(project_id=project.id, removed=True))
-    withdraw_messages(session, project, OutgoingMessage.parcel_id.in_(removed_ids.all()))
-    ids_without_phone = session.scalars(
-        select(OutgoingMessage.id).where(is_of_parcel, IS_WAITING, Parcel.owner_phone.is_(None))
-    )
+    parcel_ids = select(Parcel.id).filter_by(project_id=project.id)
+    removed_ids = session.scalars(parcel_ids.filter_by(removed=True)).all()
+    withdraw_messages(session, project, OutgoingMessage.parcel_id.in_(removed_ids))
+    ids_without_phone = session.scalars(parcel_ids.filter_by(owner_phone=None)).all()
     update_messages(
         session,
-        OutgoingMessage.id.in_(ids_without_phone.all()),
+        OutgoingMessage.parcel_id.in_(ids_without_phone),
         IS_WAITING,
         state=MessageState.FAILED,
         error=FailureReason.INVALID_NUMBER,

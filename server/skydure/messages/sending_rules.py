@@ -2,11 +2,11 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, aliased
 
 from skydure.clock import SEOUL
-from skydure.messages.models import MessageState, OutgoingMessage
+from skydure.messages.models import PARCEL_INDEX, MessageState, OutgoingMessage
 from skydure.messages.rendering import render_template
 from skydure.messages.settings import get_message_settings
 from skydure.parcels.models import Parcel
@@ -15,24 +15,25 @@ from skydure.teams.models import Team
 MAX_QUEUE_AGE = timedelta(hours=48)
 
 OtherMessage = aliased(OutgoingMessage)
+SAME_PARCEL_MESSAGES = (
+    select(OtherMessage.id)
+    .with_hint(OtherMessage, f"FORCE INDEX ({PARCEL_INDEX})")
+    .where(OtherMessage.parcel_id == OutgoingMessage.parcel_id)
+)
 
 # Requires a join of the message with its parcel. After a later message has gone, an earlier one
 # would tell the owner that the work went backward.
 IS_OUTDATED = or_(
     OutgoingMessage.withdrawn,
     Parcel.removed,
-    exists().where(
-        OtherMessage.parcel_id == OutgoingMessage.parcel_id,
+    SAME_PARCEL_MESSAGES.where(
         OtherMessage.id > OutgoingMessage.id,
-        OtherMessage.provider_id.is_not(None),
-        OtherMessage.error.is_(None),
-    ),
+        OtherMessage.state.in_([MessageState.SENT, MessageState.DELIVERED]),
+    ).exists(),
 )
-HAS_EARLIER_QUEUED_MESSAGE = exists().where(
-    OtherMessage.parcel_id == OutgoingMessage.parcel_id,
-    OtherMessage.id < OutgoingMessage.id,
-    OtherMessage.state == MessageState.QUEUED,
-)
+HAS_EARLIER_QUEUED_MESSAGE = SAME_PARCEL_MESSAGES.where(
+    OtherMessage.id < OutgoingMessage.id, OtherMessage.state == MessageState.QUEUED
+).exists()
 
 
 def is_message_outdated(session: Session, message: OutgoingMessage) -> bool:

@@ -1,5 +1,6 @@
 import pytest
 
+from skydure.messages import outbox_filter
 from skydure.messages.heartbeat import record_heartbeat
 from tests.messages.support import MessagesApi, build_seoul_time
 
@@ -83,9 +84,11 @@ def test_response_has_no_full_number(api, gateway, parcel, queue_due_messages):
     assert "12344821" not in api.get_resource("/outbox").text.replace("-", "")
 
 
+@pytest.mark.parametrize("max_listed_count", [1000, 0], ids=["few parcels", "many parcels"])
 def test_operator_sees_only_messages_of_own_parcels(
-    client, factory, operator, project, parcel, queue_due_messages
+    client, factory, operator, project, parcel, queue_due_messages, monkeypatch, max_listed_count
 ):
+    monkeypatch.setattr(outbox_filter, "MAX_LISTED_PARCEL_COUNT", max_listed_count)
     own_parcel = factory.create_parcel(project, owner_name="정만수", assignee_id=operator.id)
     queue_due_messages(parcel, own_parcel)
     operator_api = MessagesApi(client, operator, project)

@@ -7,7 +7,14 @@ from sqlalchemy.orm import Session
 
 from skydure.clock import get_current_time
 from skydure.messages.gateway.interface import Submission
-from skydure.messages.models import MAX_BODY_BYTES, FailureReason, MessageState, OutgoingMessage
+from skydure.messages.models import (
+    DUE_INDEX,
+    MAX_BODY_BYTES,
+    STATE_INDEX,
+    FailureReason,
+    MessageState,
+    OutgoingMessage,
+)
 from skydure.messages.outgoing import IS_WAITING, publish_message_change
 from skydure.messages.rendering import MAX_SMS_BYTES, count_bytes
 from skydure.messages.sending_rules import (
@@ -32,20 +39,18 @@ class Sender:
     projects: list[Project] = field(default_factory=list)
 
 
-def list_queued_project_ids(session: Session) -> list[int]:
-    # Grouping by the index prefix lets MySQL read one entry per project.
-    statement = (
-        select(OutgoingMessage.project_id)
-        .where(OutgoingMessage.state == MessageState.QUEUED)
-        .group_by(OutgoingMessage.state, OutgoingMessage.project_id)
-    )
-    return list(session.scalars(statement))
-
-
 def list_senders(session: Session) -> list[Sender]:
+    # Reads one index entry per project, however long its backlog is.
+    first_queued_id = (
+        select(OutgoingMessage.id)
+        .with_hint(OutgoingMessage, f"FORCE INDEX ({STATE_INDEX})")
+        .filter_by(state=MessageState.QUEUED, project_id=Project.id)
+        .limit(1)
+        .scalar_subquery()
+    )
+    rows = session.execute(select(Project, Team).join(Team).where(first_queued_id.is_not(None)))
     senders: dict[int, Sender] = {}
-    is_queued = Project.id.in_(list_queued_project_ids(session))
-    for project, team in session.execute(select(Project, Team).join(Team).where(is_queued)):
+    for project, team in rows:
         if number := get_sender_number(team):
             senders.setdefault(team.id, Sender(team, number)).projects.append(project)
     return list(senders.values())
@@ -62,6 +67,7 @@ def lock_due_message(session: Session, project: Project) -> OutgoingMessage | No
     )
     message_id = session.scalar(
         select(OutgoingMessage.id)
+        .with_hint(OutgoingMessage, f"FORCE INDEX ({DUE_INDEX})")
         .where(OutgoingMessage.project_id == project.id, *is_due, ~HAS_EARLIER_QUEUED_MESSAGE)
         .order_by(OutgoingMessage.send_after, OutgoingMessage.id)
         .limit(1)
