@@ -29,6 +29,8 @@ export function MessageCard({ message, children }: MessageCardProps): ReactEleme
   const styles = useStyles(makeStyles);
   const { formatDateTime, formatTime } = useFormatters();
   const { state, error, waitReason, sendAt } = message;
+  // A message that ended before a submit has no number of its own; toMasked is the current one.
+  const isAddressed = state === 'queued' || message.submittedAt !== null;
   const timing = waitReason
     ? t(`outbox.waitReasons.${waitReason}`, { time: sendAt ? formatTime(sendAt) : '' })
     : formatDateTime(message.submittedAt ?? message.createdAt);
@@ -36,7 +38,7 @@ export function MessageCard({ message, children }: MessageCardProps): ReactEleme
   return (
     <Card testID="message-card" style={styles.card}>
       <View style={styles.titleRow}>
-        <Text variant="subheading" numberOfLines={2} style={styles.title}>
+        <Text variant="subheading" numberOfLines={4} style={styles.title}>
           {joinParts(message.ownerName, message.parcel.displayLabel)}
         </Text>
         <Badge label={t(`outbox.states.${state}`)} {...STATE_BADGES[state]} />
@@ -51,7 +53,7 @@ export function MessageCard({ message, children }: MessageCardProps): ReactEleme
             {' · '}
           </>
         )}
-        {joinParts(message.toMasked, timing)}
+        {joinParts(isAddressed ? message.toMasked : null, timing)}
       </Text>
       {state === 'cancelled' && <Text variant="secondary">{t('outbox.advice.cancelled')}</Text>}
       {children}
