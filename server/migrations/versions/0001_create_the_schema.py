@@ -332,28 +332,25 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint(
-            "parcel_id",
-            "status",
-            "event_id",
-            name=op.f("uq_outgoing_messages_parcel_id_status_event_id"),
+            "parcel_id", "status", "event_id", name="uq_outgoing_messages_parcel_id_status_event_id"
         ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
-        op.f("ix_outgoing_messages_project_id"), "outgoing_messages", ["project_id"], unique=False
+        "ix_outgoing_messages_project_id", "outgoing_messages", ["project_id"], unique=False
     )
     op.create_index(
         op.f("ix_outgoing_messages_provider_id"), "outgoing_messages", ["provider_id"], unique=False
     )
     op.create_index(
-        op.f("ix_outgoing_messages_state_project_id"),
+        "ix_outgoing_messages_state_project_id",
         "outgoing_messages",
         ["state", "project_id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_outgoing_messages_state_project_id_send_after"),
+        "ix_outgoing_messages_state_project_id_send_after",
         "outgoing_messages",
         ["state", "project_id", "send_after"],
         unique=False,
