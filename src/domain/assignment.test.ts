@@ -1,5 +1,11 @@
 import { createParcel } from '../testing/server/createRecords';
-import { countMovingParcels, matchesFilter, summarizeSelection, UNASSIGNED } from './assignment';
+import {
+  countMovingParcels,
+  EMPTY_FILTER,
+  matchesFilter,
+  summarizeSelection,
+  UNASSIGNED,
+} from './assignment';
 
 const PARCELS = [
   createParcel(1, { areaM2: '0.10' }),
@@ -8,7 +14,11 @@ const PARCELS = [
 ];
 
 function summarizeIds(...ids: string[]) {
-  return summarizeSelection(new Set(ids), (id) => PARCELS.find((parcel) => parcel.id === id));
+  return summarizeSelection(
+    new Set(ids),
+    (id) => PARCELS.find((parcel) => parcel.id === id),
+    EMPTY_FILTER,
+  );
 }
 
 test.each([

@@ -10,8 +10,12 @@ export const UNASSIGNED = 'unassigned';
 /** `holderId` is a member's id, a work team's id, or `UNASSIGNED`. A null field matches all. */
 export type ParcelFilter = { holderId: string | null; status: ParcelStatus | null };
 
+export const EMPTY_FILTER: ParcelFilter = { holderId: null, status: null };
+
 export type SelectionSummary = Progress & {
   parcelIds: string[];
+  /** The number of selected parcels that the filter does not show. */
+  hiddenCount: number;
   assignedCount: number;
   /** Set when every assigned parcel of the selection has the same holder. */
   soleHolderId: string | null;
@@ -35,23 +39,26 @@ export function matchesFilter(
 export function summarizeSelection(
   selectedIds: ReadonlySet<string>,
   getParcel: (parcelId: string) => Parcel | undefined,
+  filter: ParcelFilter,
 ): SelectionSummary {
   const tally = createTally();
   const parcelIds: string[] = [];
   const holderIds = new Set<string>();
+  let hiddenCount = 0;
   let assignedCount = 0;
   selectedIds.forEach((parcelId) => {
     const parcel = getParcel(parcelId);
     if (!parcel) return;
     parcelIds.push(parcelId);
     addToTally(tally, parcel, 1);
+    if (!matchesFilter(parcel, filter)) hiddenCount += 1;
     const holderId = getHolderId(parcel);
     if (holderId === UNASSIGNED) return;
     holderIds.add(holderId);
     assignedCount += 1;
   });
   const [soleHolderId = null] = holderIds.size === 1 ? holderIds : [];
-  return { ...summarizeTally(tally), parcelIds, assignedCount, soleHolderId };
+  return { ...summarizeTally(tally), parcelIds, hiddenCount, assignedCount, soleHolderId };
 }
 
 /** Counts the parcels that reach `to` by moving in `direction`. */

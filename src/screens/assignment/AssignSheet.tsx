@@ -58,6 +58,7 @@ export function AssignSheet({
       title={t('assign.title')}
       selection={selection}
       footer={footer}
+      isSaving={mutation.isPending}
       onClose={onClose}
     >
       <QueryState query={candidatesQuery}>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
 import { drawLasso } from '../../testing/mapFixtures';
@@ -94,6 +95,23 @@ describe('selection', () => {
 
     expect(await screen.findByText('2 parcels selected')).toBeOnTheScreen();
     expect(screen.queryByTestId('polygon-3')).toBeNull();
+  });
+
+  test('says how many selected parcels the filter hides', async () => {
+    await openWithAllSelected();
+
+    await pressControl('button', 'Any status');
+    await pressControl('radio', 'Started');
+
+    expect(screen.getByText('908 pyeong · 2 hidden by the filter')).toBeOnTheScreen();
+  });
+
+  test('the panel gives way to the keyboard', async () => {
+    await openAssignment();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+    expect(screen.queryByRole('button', { name: 'Assign' })).toBeNull();
   });
 
   test('select-all adds the search results to the selection', async () => {
@@ -196,7 +214,7 @@ describe('status change', () => {
     await pressControl('radio', 'Scheduled');
 
     expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Choose a status' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Move 2 parcels' })).toBeDisabled();
   });
 
   test('a retry after a lost response repeats the same request', async () => {
@@ -204,6 +222,7 @@ describe('status change', () => {
     http.on(STATUS_ROUTE, 'timeout');
     await pressControl('button', 'Set status');
     await pressControl('radio', 'Scheduled');
+    await screen.findByText('1 text will go to a farm owner');
     await pressControl('button', 'Move 2 parcels');
     await screen.findByText(/slow to answer/);
     http.on(STATUS_ROUTE, server.handleRequest);

@@ -11,6 +11,7 @@ import { SelectionPanel } from './SelectionPanel';
 import { SelectionView } from './SelectionView';
 import { StatusSheet } from './StatusSheet';
 import { useAssignment } from './useAssignment';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export function AssignmentScreen({
   navigation,
@@ -20,6 +21,7 @@ export function AssignmentScreen({
   const { projectId } = route.params;
   const project = useProject(projectId);
   const assignment = useAssignment(projectId);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { parcels } = assignment;
   const sheetProps = {
     projectId,
@@ -48,7 +50,8 @@ export function AssignmentScreen({
   return (
     <Screen layout="fill" header={header}>
       <SelectionView assignment={assignment} />
-      <SelectionPanel assignment={assignment} />
+      {/* With the keyboard, the panel would leave no room for search results. */}
+      {!isKeyboardVisible && <SelectionPanel assignment={assignment} />}
       {assignment.openSheet === 'assign' && <AssignSheet {...sheetProps} />}
       {assignment.openSheet === 'status' && <StatusSheet {...sheetProps} />}
     </Screen>

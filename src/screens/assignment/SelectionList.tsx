@@ -7,10 +7,11 @@ import { Checkbox } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonCards } from '../../components/SkeletonCards';
+import { EMPTY_FILTER } from '../../domain/assignment';
 import { useParcelSearch } from '../../stores/useParcelSearch';
 import { createStyles, useStyles } from '../../theme';
 import { SelectionRow } from './SelectionRow';
-import { type AssignmentModel, EMPTY_FILTER } from './useAssignment';
+import type { AssignmentModel } from './useAssignment';
 
 type SelectionListProps = { assignment: AssignmentModel };
 
@@ -82,8 +83,8 @@ export function SelectionList({ assignment }: SelectionListProps): ReactElement 
   );
 }
 
-const makeStyles = createStyles(({ colors, radius, spacing }) => ({
+const makeStyles = createStyles(({ colors, spacing }) => ({
   list: { flex: 1, paddingTop: spacing.sm, backgroundColor: colors.background },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: radius.sheet + spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.xs },
 }));

@@ -21,6 +21,7 @@ const MODES = [
   { value: 'list', icon: 'list' },
 ] as const;
 
+/** It sits below the map without overlapping it, because Google's logo must stay visible. */
 export function SelectionPanel({ assignment }: SelectionPanelProps): ReactElement {
   const { t } = useTranslation('assignment');
   const styles = useStyles(makeStyles);
@@ -34,8 +35,9 @@ export function SelectionPanel({ assignment }: SelectionPanelProps): ReactElemen
 
   function describeSelection(): string {
     if (isEmpty) return t(`hints.${mode}`);
-    const { assignedCount: count, soleHolderId } = selection;
+    const { assignedCount: count, hiddenCount, soleHolderId } = selection;
     const area = formatPyeong(selection.totalAreaM2);
+    if (hiddenCount > 0) return `${area} · ${t('selection.hidden', { count: hiddenCount })}`;
     if (count === 0) return area;
     if (soleHolderId === null) return `${area} · ${t('selection.assigned', { count })}`;
     return `${area} · ${t('selection.assignedTo', { count, name: getHolderName(soleHolderId) })}`;
@@ -89,14 +91,13 @@ export function SelectionPanel({ assignment }: SelectionPanelProps): ReactElemen
   );
 }
 
-const makeStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+const makeStyles = createStyles(({ colors, spacing }) => ({
   panel: {
     gap: spacing.md,
     padding: spacing.lg,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },

@@ -13,15 +13,26 @@ export type BulkSheetProps = {
   onClose(): void;
 };
 
-type SelectionSheetProps = Omit<SheetPanelProps, 'subtitle'> & { selection: SelectionSummary };
+type SelectionSheetProps = Omit<SheetPanelProps, 'subtitle'> & {
+  selection: SelectionSummary;
+  /** Keeps the sheet open, so that a failure cannot go unseen. */
+  isSaving: boolean;
+};
 
 /** A sheet that states the count and the area that it acts on. */
-export function SelectionSheet({ selection, ...sheetProps }: SelectionSheetProps): ReactElement {
+export function SelectionSheet({
+  selection,
+  isSaving,
+  onClose,
+  ...sheetProps
+}: SelectionSheetProps): ReactElement {
   const { t } = useTranslation('assignment');
   const { formatPyeong } = useFormatters();
   const subtitle = t('selection.summary', {
     count: selection.parcelCount,
     area: formatPyeong(selection.totalAreaM2),
   });
-  return <Sheet isVisible subtitle={subtitle} {...sheetProps} />;
+  return (
+    <Sheet isVisible subtitle={subtitle} onClose={() => !isSaving && onClose()} {...sheetProps} />
+  );
 }

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ParcelMap } from '../../components/map/ParcelMap';
 import { Notice } from '../../components/Notice';
+import { EMPTY_FILTER } from '../../domain/assignment';
 import { createStyles, useStyles, useTheme } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { SelectionList } from './SelectionList';
-import { type AssignmentModel, EMPTY_FILTER } from './useAssignment';
+import type { AssignmentModel } from './useAssignment';
 
 type SelectionViewProps = { assignment: AssignmentModel };
 
@@ -15,7 +16,7 @@ type SelectionViewProps = { assignment: AssignmentModel };
 export function SelectionView({ assignment }: SelectionViewProps): ReactElement {
   const { t } = useTranslation('assignment');
   const styles = useStyles(makeStyles);
-  const { radius, sizes, spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const {
     mode,
     parcels: { shapes },
@@ -35,7 +36,6 @@ export function SelectionView({ assignment }: SelectionViewProps): ReactElement 
           getShapeState={getFilteredParcel}
           selectedIds={selectedIds}
           topInset={sizes.touchTarget + spacing.md}
-          bottomInset={radius.sheet}
           onShapePress={(shape) => setSelected([shape], !selectedIds.has(shape.id))}
           onLasso={mode === 'lasso' ? (matches) => setSelected(matches, true) : undefined}
         />
@@ -49,9 +49,8 @@ export function SelectionView({ assignment }: SelectionViewProps): ReactElement 
   );
 }
 
-const makeStyles = createStyles(({ colors, radius, spacing }) => ({
-  // Extends under the panel's rounded corners.
-  view: { flex: 1, marginBottom: -radius.sheet },
+const makeStyles = createStyles(({ colors, spacing }) => ({
+  view: { flex: 1 },
   filters: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -24,23 +24,21 @@ export function StatusPreviewNotice({ query, direction }: StatusPreviewNoticePro
     return <Notice tone="danger" message={translateError(query.error)} action={action} />;
   }
 
-  const { changedCount, skippedCount, messageCount, invalidNumberCount } = query.data;
+  const { skippedCount, messageCount, invalidNumberCount } = query.data;
   const sentences = [
-    t('status.moving', { count: changedCount }),
     skippedCount > 0 && t(`status.${direction}.skipped`, { count: skippedCount }),
     invalidNumberCount > 0 && t('status.invalidNumbers', { count: invalidNumberCount }),
     direction === 'backward' && t('status.cancelsMessages'),
   ];
+  const details = sentences.filter(Boolean).join(' ');
+  const summary =
+    messageCount > 0 ? t('status.messageCount', { count: messageCount }) : t('status.noMessages');
   return (
     <Notice
       tone={messageCount > 0 ? 'warning' : 'neutral'}
       icon="chatbubble-ellipses"
-      title={
-        messageCount > 0
-          ? t('status.messageCount', { count: messageCount })
-          : t('status.noMessages')
-      }
-      message={sentences.filter(Boolean).join(' ')}
+      title={details && summary}
+      message={details || summary}
     />
   );
 }

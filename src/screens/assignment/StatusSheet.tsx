@@ -3,31 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { InlineError } from '../../components/InlineError';
 import { OptionRow } from '../../components/OptionRow';
-import { STATUS_ICONS } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { countMovingParcels } from '../../domain/assignment';
 import { PARCEL_STATUSES } from '../../domain/status';
 import { useTranslateError } from '../../i18n/translateError';
-import { useTheme } from '../../theme';
 import { type BulkSheetProps, SelectionSheet } from './SelectionSheet';
 import { StatusPreviewNotice } from './StatusPreviewNotice';
+import { StatusTile } from './StatusTile';
 import { useStatusChange } from './useStatusChange';
 
 export function StatusSheet(props: BulkSheetProps): ReactElement {
   const { t } = useTranslation(['assignment', 'common']);
-  const theme = useTheme();
   const translateError = useTranslateError();
   const change = useStatusChange(props);
   const { direction, previewQuery } = change;
   const { selection, onClose } = props;
-  const changedCount = previewQuery.data?.changedCount;
   const options = PARCEL_STATUSES.map((status) => ({
     status,
     count: countMovingParcels(selection.statusTotals, status, direction),
   })).filter(({ status, count }) => count > 0 || status === change.status);
+
+  const changedCount =
+    previewQuery.data?.changedCount ??
+    options.find(({ status }) => status === change.status)?.count;
 
   const footer = (
     <>
@@ -40,7 +40,7 @@ export function StatusSheet(props: BulkSheetProps): ReactElement {
             ? t('status.choose')
             : t(`status.${direction}.confirm`, { count: changedCount })
         }
-        isDisabled={!changedCount}
+        isDisabled={!previewQuery.data?.changedCount}
         isLoading={change.isSaving || previewQuery.isLoading}
         onPress={change.confirmChange}
       />
@@ -52,6 +52,7 @@ export function StatusSheet(props: BulkSheetProps): ReactElement {
       title={t(`status.${direction}.title`)}
       selection={selection}
       footer={footer}
+      isSaving={change.isSaving}
       onClose={onClose}
     >
       <View>
@@ -59,10 +60,8 @@ export function StatusSheet(props: BulkSheetProps): ReactElement {
           <OptionRow
             key={status}
             label={t(`common:status.${status}`)}
-            description={t('common:units.parcelCount', { count })}
-            leading={
-              <Icon name={STATUS_ICONS[status]} size={24} color={theme.status[status].text} />
-            }
+            description={t('status.moving', { count })}
+            leading={<StatusTile status={status} />}
             isSelected={status === change.status}
             onPress={() => change.selectStatus(status)}
           />

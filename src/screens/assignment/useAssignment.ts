@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import {
+  EMPTY_FILTER,
   matchesFilter,
   type ParcelFilter,
   type SelectionSummary,
@@ -35,8 +36,6 @@ export type AssignmentModel = {
   completeChange(message: string): void;
 };
 
-export const EMPTY_FILTER: ParcelFilter = { holderId: null, status: null };
-
 export function useAssignment(projectId: string): AssignmentModel {
   const { haptics } = useAppContext().adapters;
   const engine = useSyncEngine();
@@ -49,8 +48,8 @@ export function useAssignment(projectId: string): AssignmentModel {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const selection = useMemo(
-    () => summarizeSelection(selectedIds, getParcel),
-    [selectedIds, getParcel],
+    () => summarizeSelection(selectedIds, getParcel, filter),
+    [selectedIds, getParcel, filter],
   );
 
   const getFilteredParcel = useCallback(

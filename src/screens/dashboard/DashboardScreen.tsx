@@ -45,7 +45,7 @@ export function DashboardScreen({
       trailing={<ConnectionIndicator state={connectionState} />}
       overlap={progress && hasParcels && <StatusTotalsCard totals={progress.statusTotals} />}
     >
-      {progress && <ProgressHeadline progress={progress} />}
+      {progress && hasParcels && <ProgressHeadline progress={progress} />}
     </Header>
   );
 
