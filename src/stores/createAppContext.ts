@@ -7,6 +7,7 @@ import { createLiveUpdates, type LiveUpdates } from '../services/live/liveUpdate
 import { createSessionService, type SessionService } from '../services/session/sessionService';
 import { createSyncService, type SyncService } from '../services/sync/syncService';
 import type { AppConfig } from '../types/config';
+import { createImportStore, type ImportStore } from './importStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -21,6 +22,7 @@ export type AppContext = {
   live: LiveUpdates;
   sync: SyncService;
   queryClient: QueryClient;
+  importStore: ImportStore;
   networkStore: NetworkStore;
   preferencesStore: PreferencesStore;
   toastStore: ToastStore;
@@ -51,6 +53,7 @@ export function createAppContext(adapters: Adapters, config: AppConfig): AppCont
     live,
     sync: createSyncService({ adapters, api, session, live }),
     queryClient: createQueryClient(),
+    importStore: createImportStore(),
     networkStore: createNetworkStore(),
     preferencesStore: createPreferencesStore(adapters),
     toastStore: createToastStore(),

@@ -1,9 +1,12 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
 
 from skydure.auth.permissions import AdminCaller
 from skydure.dependencies import RequestSession
 from skydure.imports import service
 from skydure.imports.jobs import find_latest_job, get_job
+from skydure.imports.models import MAX_FILE_NAME_LENGTH
 from skydure.imports.responses import build_job_response, build_shapes_json, read_details_json
 from skydure.imports.schemas import (
     ColumnMapRequest,
@@ -18,6 +21,11 @@ from skydure.schemas import Id
 
 router = APIRouter(tags=["imports"])
 
+FileNameQuery = Annotated[
+    str,
+    Query(alias="fileName", max_length=MAX_FILE_NAME_LENGTH, description="Replaces the part's."),
+]
+
 
 @router.post(
     "/projects/{project_id}/import",
@@ -26,13 +34,16 @@ router = APIRouter(tags=["imports"])
     openapi_extra={"requestBody": UPLOAD_BODY_SCHEMA},
 )
 def create_import_job(
-    project_id: Id, upload: ReceivedUpload, session: RequestSession
+    project_id: Id,
+    upload: ReceivedUpload,
+    session: RequestSession,
+    file_name: FileNameQuery = "",
 ) -> ImportJobResponse:
     job = service.create_job(
         session,
         caller=upload.caller,
         project_id=project_id,
-        file_name=upload.file_name,
+        file_name=file_name or upload.file_name,
         archive=upload.stream,
     )
     return build_job_response(session, job)
