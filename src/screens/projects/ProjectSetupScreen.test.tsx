@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
 import { renderApp } from '../../testing/renderApp';
 import { FakeServer } from '../../testing/server/fakeServer';
+import { fillField, pressButton, pressElement } from '../../testing/userActions';
 
 async function openSetup(projectId?: string) {
   const server = new FakeServer();
@@ -26,17 +27,13 @@ async function openSetup(projectId?: string) {
   return adapters.http;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 describe('creating', () => {
   it('sends the form with the current season and week, then leaves it', async () => {
     const http = await openSetup();
 
-    fireEvent.changeText(screen.getByLabelText('Project name'), ' Juksan ');
+    await fillField('Project name', ' Juksan ');
     await pressButton('Work team, None');
-    await userEvent.press(screen.getByRole('radio', { name: 'Team 1' }));
+    await pressElement('radio', 'Team 1');
     await pressButton('Create and import parcels');
 
     await waitFor(() => expect(screen.queryByLabelText('Project name')).toBeNull());
@@ -54,7 +51,7 @@ describe('creating', () => {
   it('refuses a blank name', async () => {
     const http = await openSetup();
 
-    fireEvent.changeText(screen.getByLabelText('Project name'), '  ');
+    await fillField('Project name', '  ');
     await pressButton('Create and import parcels');
 
     expect(await screen.findByText('Enter a project name.')).toBeOnTheScreen();
@@ -76,7 +73,7 @@ describe('creating', () => {
     const http = await openSetup();
     http.on('POST /projects', 'networkError');
 
-    fireEvent.changeText(screen.getByLabelText('Project name'), 'Juksan');
+    await fillField('Project name', 'Juksan');
     await pressButton('Create and import parcels');
 
     expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
@@ -85,7 +82,7 @@ describe('creating', () => {
 
   it('asks before discarding the input', async () => {
     await openSetup();
-    fireEvent.changeText(screen.getByLabelText('Project name'), 'Juksan');
+    await fillField('Project name', 'Juksan');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -102,7 +99,7 @@ describe('editing', () => {
     const http = await openSetup('100');
     http.on('GET /projects', 'networkError');
 
-    fireEvent.changeText(screen.getByLabelText('Project name'), 'Buryang');
+    await fillField('Project name', 'Buryang');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /Buryang/ })).toBeOnTheScreen();
