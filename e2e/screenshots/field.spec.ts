@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { type Account, addMember, createWorkTeam } from '../../dev/client/accounts';
 import {
   assignParcels,
@@ -39,11 +37,6 @@ async function arrangeWorkday(admin: Account, project: Project) {
   return { operator, parcels, current, next: parcels[middle + 1]! };
 }
 
-async function zoomIn(page: Page) {
-  await page.getByTestId('map').focus();
-  await page.keyboard.press('Equal');
-}
-
 test('map and sheet', async ({ admin, project, page, context, openApp, t, captureScreen }) => {
   const { operator, current } = await arrangeWorkday(admin, project);
   const field = new FieldPage(page, t);
@@ -56,7 +49,8 @@ test('map and sheet', async ({ admin, project, page, context, openApp, t, captur
   await captureScreen('field-map-filter');
   await page.getByRole('radio', { name: t('field:map.allStatuses') }).click();
 
-  await zoomIn(page);
+  // Leaflet zooms in by one level on this key.
+  await page.getByTestId('map').press('Equal');
   await field.openParcel(current);
   await page.getByTestId('parcel-note').click();
   await page.getByRole('textbox').fill('북쪽에 전깃줄, 옆 밭은 친환경');
@@ -149,7 +143,7 @@ test('long names', async ({ admin, page, openApp, t, captureScreen }) => {
     areaM2: 123_456,
   };
   const parcels: Parcel[] = await importParcels(admin, project.id, {
-    parcels: [row, { ...row, ownerPhone: '' }, { ownerName: '', crop: '' }],
+    parcels: [row, { ...row, ownerPhone: '' }, { ownerName: '', crop: '' }, {}, {}, {}],
   });
   const field = new FieldPage(page, t);
   await openApp(admin);
@@ -179,12 +173,12 @@ test('no parcels', async ({
 }) => {
   await openApp(admin);
   await new FieldPage(page, t).openProject(project);
-  await page.getByText(t('field:states.noParcelsTitle')).waitFor();
+  await page.getByRole('heading', { name: t('field:states.noParcelsTitle') }).waitFor();
   await captureScreen('field-no-parcels');
 
   const secondPage = await openSecondDevice(await addMember(admin, { role: 'operator' }));
   await new FieldPage(secondPage, t).openProject(project);
-  await secondPage.getByText(t('field:states.noneAssignedTitle')).waitFor();
+  await secondPage.getByRole('heading', { name: t('field:states.noneAssignedTitle') }).waitFor();
   await captureScreen('field-none-assigned', secondPage);
 });
 
@@ -194,6 +188,31 @@ test('not on the device', async ({ admin, project, page, openApp, t, captureScre
   await new FieldPage(page, t).openProject(project);
   await page.getByText(t('field:states.notOnDeviceTitle')).waitFor();
   await captureScreen('field-not-on-device');
+});
+
+test('server error', async ({ admin, project, page, openApp, t, captureScreen }) => {
+  await page.route(PARCEL_PAGES, (route) =>
+    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await openApp(admin);
+  await new FieldPage(page, t).openProject(project);
+  await page.getByRole('heading', { name: t('states.errorTitle') }).waitFor();
+  await captureScreen('field-error');
+});
+
+test('superseded change', async ({ admin, project, page, openApp, t, captureScreen }) => {
+  const { operator, next } = await arrangeWorkday(admin, project);
+  const field = new FieldPage(page, t);
+  await openApp(operator);
+  await field.openProject(project);
+  await field.openParcel(next);
+  await page.route('**/sync', (route) => route.abort());
+  await field.nextStatusButton.click();
+  await field.getPendingDot(next).waitFor();
+  await setStatus(admin, [{ ...next, status: 'scheduled' }], 'completed');
+  await page.unroute('**/sync');
+  await field.sheet.getByRole('button', { name: t('settings:issues.dismiss') }).waitFor();
+  await captureScreen('field-sheet-superseded');
 });
 
 test('20,000 parcels', async ({ admin, project, page, openApp, t, captureScreen }) => {

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type Ref, useEffect, useMemo, useRef, useS
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import { type MapPressEvent, PROVIDER_GOOGLE } from 'react-native-maps';
+import { type MapPressEvent, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import type Supercluster from 'supercluster';
 
 import type { Camera, Size } from '../../types/geometry';
@@ -53,6 +53,7 @@ export function GoogleMap<Marker extends MapMarker>(props: GoogleMapProps<Marker
           <NativeMarker
             key={key}
             coordinate={toNativeCoordinate(position)}
+            isTappable={false}
             onPress={() => onPolygonPress(polygonId)}
           >
             {element}
@@ -93,6 +94,11 @@ export function GoogleMap<Marker extends MapMarker>(props: GoogleMapProps<Marker
     if (action === 'press') props.onPress(fromNativeCoordinate(nativeEvent.coordinate));
   }
 
+  function handleRegionChange(region: Region): void {
+    // A map view without a size yet has an empty region, which has no zoom level.
+    if (region.longitudeDelta > 0) props.onCameraChange(fromRegion(region, size));
+  }
+
   return (
     <ClusteredMapView
       // The library's types declare a class, but it forwards the ref to the MapView.
@@ -119,7 +125,7 @@ export function GoogleMap<Marker extends MapMarker>(props: GoogleMapProps<Marker
       onMapReady={() => setIsReady(true)}
       onMapLoaded={props.onTilesLoad}
       onPress={handlePress}
-      onRegionChangeComplete={(region) => props.onCameraChange(fromRegion(region, size))}
+      onRegionChangeComplete={handleRegionChange}
     >
       {children}
     </ClusteredMapView>

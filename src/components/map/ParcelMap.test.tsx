@@ -105,6 +105,16 @@ it('moves the focused shape above the bottom inset', async () => {
   expect(getScreenPoint(SHAPES[0]!).y).toBeCloseTo(100, 1);
 });
 
+it('keeps the zoom for a focused shape, and centres it when the focus ends', async () => {
+  await renderComponent(<ParcelMap shapes={SHAPES} />);
+  screen.rerender(<ParcelMap shapes={SHAPES} focusedId="1" bottomInset={520} />);
+  expect(getMapCamera().zoom).toBe(17.5);
+
+  screen.rerender(<ParcelMap shapes={SHAPES} />);
+
+  expect(getScreenPoint(SHAPES[0]!).y).toBeCloseTo(300, 1);
+});
+
 it('reports a press on bare ground as a background press', async () => {
   const onBackgroundPress = jest.fn();
   await renderComponent(<ParcelMap shapes={SHAPES} onBackgroundPress={onBackgroundPress} />);

@@ -38,7 +38,11 @@ export function ParcelMap<Shape extends MapShape>({
       />
       {options.onLasso && <LassoOverlay onDraw={selectInLasso} onTap={selectAtPoint} />}
       {mapProps.targetCamera && (
-        <SatelliteNotice areTilesLoaded={areTilesLoaded} topInset={options.topInset ?? 0} />
+        <SatelliteNotice
+          areTilesLoaded={areTilesLoaded}
+          isSuppressed={Boolean(options.focusedId)}
+          topInset={options.topInset ?? 0}
+        />
       )}
     </View>
   );

@@ -10,7 +10,12 @@ import { Text } from '../Text';
 /** The map has no tile error event, so tiles that take this long count as unavailable. */
 const TILE_TIMEOUT_MS = 10_000;
 
-type SatelliteNoticeProps = { areTilesLoaded: boolean; topInset: number };
+type SatelliteNoticeProps = {
+  areTilesLoaded: boolean;
+  /** On a small phone the notice would cover the focused shape. */
+  isSuppressed: boolean;
+  topInset: number;
+};
 
 export function SatelliteNotice(props: SatelliteNoticeProps): ReactElement | null {
   const { t } = useTranslation('field');
@@ -24,7 +29,8 @@ export function SatelliteNotice(props: SatelliteNoticeProps): ReactElement | nul
     return () => clearTimeout(timer);
   }, []);
 
-  if (isConnected && (props.areTilesLoaded || !hasTimedOut)) return null;
+  const isUnavailable = !isConnected || (hasTimedOut && !props.areTilesLoaded);
+  if (!isUnavailable || props.isSuppressed) return null;
   return (
     <View aria-live="polite" style={[styles.notice, { top: props.topInset }]}>
       <Icon name="earth" size={16} color={colors.onHeaderSecondary} />

@@ -1,16 +1,9 @@
-import {
-  type Ref,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-} from 'react';
+import { type Ref, useCallback, useImperativeHandle, useMemo } from 'react';
 
 import { type MapViewProps, MAX_MAP_ZOOM } from '../../adapters/map/mapAdapter';
 import { getPointBounds, mergeBounds } from '../../domain/geometry/bounds';
 import type { Cell } from '../../domain/geometry/cells';
-import { cullShapes, MIN_SHAPE_ZOOM } from '../../domain/geometry/culling';
+import { cullShapes } from '../../domain/geometry/culling';
 import { findShapeAt, findShapesInLasso } from '../../domain/geometry/selection';
 import {
   buildShapeIndex,
@@ -18,7 +11,7 @@ import {
   searchShapes,
   type ShapeIndex,
 } from '../../domain/geometry/shapeIndex';
-import { getViewportBounds, isFullyVisible, toPosition } from '../../domain/geometry/viewport';
+import { getViewportBounds, toPosition } from '../../domain/geometry/viewport';
 import { scheduleTask } from '../../domain/incrementalTask';
 import { useHeldValue } from '../../stores/useHeldValue';
 import { useIncrementalResult } from '../../stores/useIncrementalResult';
@@ -26,11 +19,12 @@ import { useStableCallback } from '../../stores/useStableCallback';
 import type { Bounds, LatLng, MapShape, Point } from '../../types/geometry';
 import type { GetShapeState, ShapeState } from './shapeState';
 import { useClusterLayer } from './useClusterLayer';
+import { useFocusedShape } from './useFocusedShape';
 import { useMapCamera } from './useMapCamera';
 import { useShapeLayer } from './useShapeLayer';
 
-/** Close enough to tell a parcel from its neighbours. */
-const CLOSE_ZOOM = 16.5;
+/** Close enough for lot labels. */
+const CLOSE_ZOOM = 17.2;
 const DEFAULT_STATE: ShapeState = { status: 'received' };
 const getDefaultState = (): ShapeState => DEFAULT_STATE;
 
@@ -93,12 +87,14 @@ export function useParcelMap<Shape extends MapShape>(
   }, [getShapeState, isIncluded, focusedId, selectedIds]);
 
   const index = useIncrementalResult(useCallback(() => buildShapeIndex(shapes), [shapes]));
-  const { viewport, targetCamera, setSize, setCamera, fitBounds } = useMapCamera(
+  const camera = useMapCamera(
     () => index && getInitialBounds(index, isIncluded, options.isInitiallyFitted),
     insets,
   );
-
+  const { viewport, targetCamera, setSize, setCamera, fitBounds } = camera;
   const focusedEntry = focusedId ? index?.entriesById.get(focusedId) : undefined;
+  useFocusedShape(focusedEntry, insets, camera);
+
   const { entries, isClustered } = useMemo(() => {
     const culledEntries = index && viewport ? cullShapes(index, viewport, isIncluded) : [];
     return {
@@ -110,16 +106,6 @@ export function useParcelMap<Shape extends MapShape>(
   // Changing the focused shape's status must not regroup all the others.
   const clusterStyling = useHeldValue(styling, focusedEntry !== undefined);
   const clusterLayer = useClusterLayer(index, isClustered ? viewport : null, clusterStyling);
-
-  const revealFocusedShape = useEffectEvent(() => {
-    if (!focusedEntry || !viewport) return;
-    if (viewport.zoom >= MIN_SHAPE_ZOOM && isFullyVisible(viewport, focusedEntry.bounds, insets)) {
-      return;
-    }
-    fitBounds(focusedEntry.bounds, { maxZoom: Math.max(viewport.zoom, CLOSE_ZOOM) });
-  });
-  const mapHeight = viewport?.height;
-  useEffect(() => revealFocusedShape(), [focusedEntry, insets, mapHeight]);
 
   function fitShapes(isFitted = isIncluded): void {
     const bounds = index && getIndexBounds(index, isFitted);

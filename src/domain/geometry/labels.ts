@@ -2,7 +2,7 @@ import type { Point, Viewport } from '../../types/geometry';
 import type { IndexedShape } from './shapeIndex';
 import { toScreenPoint } from './viewport';
 
-const MIN_LABEL_ZOOM = 16.5;
+const MIN_LABEL_ZOOM = 17;
 /** Each label is a native view that the map rasterises. */
 const MAX_LABEL_COUNT = 60;
 const MAX_LABEL_LENGTH = 10;

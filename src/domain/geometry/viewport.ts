@@ -3,6 +3,7 @@ import type { Bounds, Camera, Insets, LatLng, Point, Size, Viewport } from '../.
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const FIT_PADDING = 24;
+const VISIBILITY_MARGIN = 12;
 const MAX_FIT_ZOOM = 17.5;
 /** Keeps a fit defined when the insets cover nearly all of a small map. */
 const MIN_FIT_SIZE = 32;
@@ -78,9 +79,9 @@ export function isFullyVisible(viewport: Viewport, bounds: Bounds, insets: Inset
   const topLeft = toScreenPoint(viewport, { lat: bounds.north, lng: bounds.west });
   const bottomRight = toScreenPoint(viewport, { lat: bounds.south, lng: bounds.east });
   return (
-    topLeft.x >= 0 &&
-    topLeft.y >= insets.top &&
-    bottomRight.x <= viewport.width &&
-    bottomRight.y <= viewport.height - insets.bottom
+    topLeft.x >= VISIBILITY_MARGIN &&
+    topLeft.y >= insets.top + VISIBILITY_MARGIN &&
+    bottomRight.x <= viewport.width - VISIBILITY_MARGIN &&
+    bottomRight.y <= viewport.height - insets.bottom - VISIBILITY_MARGIN
   );
 }

@@ -14,7 +14,7 @@ const RETURN_DURATION_MS = 140;
 type Swipe = {
   gesture: PanGesture;
   translateX: Animated.Value;
-  /** True from the start of a swipe until the next touch, so that its release is no tap. */
+  /** True from the start of a swipe until the row is back, so that its release is no tap. */
   hasSwiped(): boolean;
 };
 
@@ -42,9 +42,10 @@ export function useSwipeGesture(parcel: Parcel, onSwipe: (parcel: Parcel) => voi
   });
   const releaseRow = useStableCallback((event: { translationX: number }, isCompleted: boolean) => {
     const config = { toValue: 0, duration: RETURN_DURATION_MS, useNativeDriver: true };
-    Animated.timing(translateX, config).start();
+    const touch = touchRef.current;
+    Animated.timing(translateX, config).start(() => (touch.hasSwiped = false));
     const isCommitted = isCompleted && event.translationX >= COMMIT_DISTANCE;
-    if (isCommitted && touchRef.current.isValid) onSwipe(parcel);
+    if (isCommitted && touch.isValid) onSwipe(parcel);
   });
 
   const gesture = useMemo(

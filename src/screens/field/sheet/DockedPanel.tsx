@@ -12,7 +12,7 @@ const SLIDE_DURATION_MS = 160;
 const DRAG_SLOP = 10;
 const CLOSE_DISTANCE = 64;
 /** Room above the panel for the selected parcel. */
-const MIN_UNCOVERED_HEIGHT = 96;
+const MIN_UNCOVERED_HEIGHT = 72;
 
 export type DockedPanelProps = {
   /** Dims and blocks what is behind. Without it the map can still be panned and tapped. */
@@ -38,6 +38,10 @@ export function DockedPanel(props: DockedPanelProps): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const [translateY] = useState(() => new Animated.Value(ENTRY_DISTANCE));
 
+  const [scrollHeight, setScrollHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > scrollHeight + 1;
+
   useEffect(() => {
     slideToRest(translateY);
     return () => translateY.stopAnimation();
@@ -62,7 +66,11 @@ export function DockedPanel(props: DockedPanelProps): ReactElement {
         testID="parcel-sheet"
         onAccessibilityEscape={onClose}
         onLayout={({ nativeEvent }) => onHeightChange?.(Math.round(nativeEvent.layout.height))}
-        style={[styles.panel, { paddingBottom, transform: [{ translateY }] }]}
+        style={[
+          styles.panel,
+          hasBackdrop && styles.tallPanel,
+          { paddingBottom, transform: [{ translateY }] },
+        ]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.header}>
@@ -79,12 +87,14 @@ export function DockedPanel(props: DockedPanelProps): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           persistentScrollbar
+          onLayout={({ nativeEvent }) => setScrollHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           style={styles.scroll}
           contentContainerStyle={styles.content}
         >
           {props.children}
         </ScrollView>
-        <View style={styles.footer}>{props.footer}</View>
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{props.footer}</View>
       </Animated.View>
     </View>
   );
@@ -106,7 +116,8 @@ const makeStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) =>
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  header: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  tallPanel: { marginTop: spacing.sm },
+  header: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
   handleTarget: {
     position: 'absolute',
     top: 0,
@@ -118,6 +129,13 @@ const makeStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) =>
   },
   handle: { width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.border },
   scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  dividedFooter: { borderTopColor: colors.border },
 }));

@@ -18,7 +18,7 @@ import { useUndoCountdown } from './useUndoCountdown';
 type ParcelActionBarProps = { parcel: DisplayedParcel; actions: StatusActions | null };
 
 function formatCountdown(remainingMs: number): string {
-  const seconds = Math.ceil(remainingMs / 1_000);
+  const seconds = Math.floor(remainingMs / 1_000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
@@ -67,6 +67,6 @@ export function ParcelActionBar({ parcel, actions }: ParcelActionBarProps): Reac
 
 const makeStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
-  navigate: { flex: 4, minHeight: 54 },
+  navigate: { flex: 4, minHeight: 52 },
   undo: { flex: 5 },
 }));

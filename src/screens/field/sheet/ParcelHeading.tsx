@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PendingDot } from '../../../components/PendingDot';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
-import { useMember } from '../../../stores/useSession';
 import { createStyles, useStyles } from '../../../theme';
 import type { DisplayedParcel } from '../../../types/parcel';
 
@@ -15,32 +13,18 @@ const MAX_LARGE_TITLE_LENGTH = 12;
 type ParcelHeadingProps = { parcel: DisplayedParcel };
 
 export function ParcelHeading({ parcel }: ParcelHeadingProps): ReactElement {
-  const { t } = useTranslation('field');
   const styles = useStyles(makeStyles);
-  const { role } = useMember();
-  const phone = role === 'collaborator' ? null : (parcel.ownerPhoneMasked ?? t('sheet.noPhone'));
-  const isLong = parcel.displayLabel.length > MAX_LARGE_TITLE_LENGTH;
-
+  const variant = parcel.displayLabel.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title';
   return (
-    <>
-      <View style={styles.row}>
-        <Text
-          role="heading"
-          variant={isLong ? 'subheading' : 'title'}
-          numberOfLines={3}
-          style={styles.title}
-        >
-          {parcel.displayLabel}
-        </Text>
-        {parcel.isPending && <PendingDot />}
-        <View testID="parcel-status" aria-live="polite">
-          <StatusBadge status={parcel.status} />
-        </View>
-      </View>
-      <Text variant="secondary" numberOfLines={3}>
-        {[parcel.ownerName, phone, parcel.crop].filter(Boolean).join(' · ')}
+    <View style={styles.row}>
+      <Text role="heading" variant={variant} numberOfLines={4} style={styles.title}>
+        {parcel.displayLabel}
       </Text>
-    </>
+      {parcel.isPending && <PendingDot />}
+      <View testID="parcel-status" aria-live="polite">
+        <StatusBadge status={parcel.status} />
+      </View>
+    </View>
   );
 }
 

@@ -7,7 +7,7 @@ import { useMember } from '../../../stores/useSession';
 import type { DisplayedParcel } from '../../../types/parcel';
 import { DockedPanel, type DockedPanelProps } from './DockedPanel';
 import { ParcelActionBar } from './ParcelActionBar';
-import { ParcelFigures } from './ParcelFigures';
+import { ParcelDetails } from './ParcelDetails';
 import { ParcelHeading } from './ParcelHeading';
 import { ParcelTools } from './ParcelTools';
 import { StatusTimeline } from './StatusTimeline';
@@ -29,9 +29,9 @@ export function ParcelPanel({ parcel, isAvailable, ...options }: ParcelPanelProp
       header={<ParcelHeading parcel={parcel} />}
       footer={<ParcelActionBar parcel={parcel} actions={isEditable ? actions : null} />}
     >
+      <ParcelDetails parcel={parcel} />
       {!isAvailable && <Notice tone="warning" message={t('sheet.unavailable')} />}
       <SyncIssueNotices parcelId={parcel.id} />
-      <ParcelFigures parcel={parcel} />
       <StatusTimeline parcel={parcel} />
       <ParcelTools parcel={parcel} isAvailable={isAvailable} onSetStatus={actions.changeStatus} />
     </DockedPanel>

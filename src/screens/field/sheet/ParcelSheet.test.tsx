@@ -92,8 +92,8 @@ describe('next status', () => {
   });
 
   it.each([
-    [{}, 'Texts 박순자 “Scheduled”'],
-    [{ ownerName: '' }, 'Texts the owner “Scheduled”'],
+    [{}, 'Sends 박순자 the “Scheduled” text'],
+    [{ ownerName: '' }, 'Sends the owner the “Scheduled” text'],
     [{ ownerPhoneMasked: null }, 'The owner has no number, so no text is sent'],
   ])('with %j says "%s"', async (overrides, expectedHint) => {
     const server = createFieldServer(1);

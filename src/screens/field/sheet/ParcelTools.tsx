@@ -64,16 +64,14 @@ export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsPro
           <Button
             {...buttonProps}
             label={t('setStatus.title')}
-            icon="swap-horizontal"
             onPress={() => setTool('status')}
-            style={styles.fill}
+            style={styles.narrow}
           />
           <Button
             {...buttonProps}
             label={t('messages:outbox.correct')}
-            icon="call-outline"
             onPress={() => setTool('phone')}
-            style={styles.fill}
+            style={styles.wide}
           />
         </View>
       )}
@@ -100,6 +98,9 @@ export function ParcelTools({ parcel, isAvailable, onSetStatus }: ParcelToolsPro
 const makeStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
+  // The same columns as Navigate and Undo below.
+  narrow: { flex: 4 },
+  wide: { flex: 5 },
   note: {
     flex: 1,
     flexDirection: 'row',

@@ -17,8 +17,8 @@ export function useMessageHint(parcel: Parcel): (to: ParcelStatus) => string {
       return t('sheet.willNotText');
     }
     if (!parcel.ownerPhoneMasked) return t('sheet.cannotText');
+    if (!isOnline) return t('sheet.willTextOnline');
     const status = t(`common:status.${to}`);
-    if (!isOnline) return t('sheet.willTextOnline', { status });
     return parcel.ownerName
       ? t('sheet.willText', { owner: parcel.ownerName, status })
       : t('sheet.willTextUnnamed', { status });

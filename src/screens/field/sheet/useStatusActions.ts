@@ -7,7 +7,7 @@ import type { Parcel, ParcelStatus } from '../../../types/parcel';
 import { playActionFeedback } from '../playActionFeedback';
 
 /** After a change the button offers the following one, which a double tap must not trigger. */
-export const REPEAT_LOCK_MS = 700;
+const REPEAT_LOCK_MS = 700;
 
 export type StatusActions = {
   isLocked: boolean;

@@ -5,22 +5,28 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDirectory } from '../../../stores/useDirectory';
+import { useMember } from '../../../stores/useSession';
 import { createStyles, useStyles } from '../../../theme';
 import type { Parcel } from '../../../types/parcel';
 
-type ParcelFiguresProps = { parcel: Parcel };
+type ParcelDetailsProps = { parcel: Parcel };
 
-export function ParcelFigures({ parcel }: ParcelFiguresProps): ReactElement {
+export function ParcelDetails({ parcel }: ParcelDetailsProps): ReactElement {
   const { t } = useTranslation(['field', 'common']);
   const styles = useStyles(makeStyles);
   const { formatPyeongValue, formatSquareMeters } = useFormatters();
   const { getMemberName, getWorkTeamName } = useDirectory();
-  const { areaM2, assignee, assignedTeam, parcelNo } = parcel;
+  const { role } = useMember();
+  const { areaM2, assignee, assignedTeam } = parcel;
+  const phone = role === 'collaborator' ? null : (parcel.ownerPhoneMasked ?? t('sheet.noPhone'));
   const names = [getWorkTeamName(assignedTeam), getMemberName(assignee)].filter(Boolean);
   const isAssigned = assignee !== null || assignedTeam !== null;
 
   return (
     <View>
+      <Text variant="secondary">
+        {[parcel.ownerName, phone, parcel.crop].filter(Boolean).join(' · ')}
+      </Text>
       <View style={styles.row}>
         <View style={styles.area}>
           <Text variant="title" style={styles.pyeong}>
@@ -35,9 +41,9 @@ export function ParcelFigures({ parcel }: ParcelFiguresProps): ReactElement {
           {isAssigned ? names.join(' · ') : t('sheet.unassigned')}
         </Text>
       </View>
-      {parcelNo !== parcel.displayLabel && (
+      {parcel.parcelNo !== parcel.displayLabel && (
         <Text variant="caption" selectable>
-          {t('sheet.parcelNo', { parcelNo })}
+          {t('sheet.parcelNo', { parcelNo: parcel.parcelNo })}
         </Text>
       )}
     </View>
@@ -46,6 +52,7 @@ export function ParcelFigures({ parcel }: ParcelFiguresProps): ReactElement {
 
 const makeStyles = createStyles(({ spacing }) => ({
   row: {
+    marginTop: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
