@@ -1,4 +1,3 @@
-import 'leaflet/dist/leaflet.css';
 import './previewMap.css';
 
 import L from 'leaflet';
