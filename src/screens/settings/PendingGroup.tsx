@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { describeChange } from '../../i18n/describeQueueEntry';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QueueEntry } from '../../types/sync';
@@ -25,12 +24,7 @@ export function PendingGroup({ entries }: PendingGroupProps): ReactElement {
         <ListRow
           key={entry.item.id}
           title={entry.parcelLabel}
-          subtitle={describeChange(t, entry)}
-          trailing={
-            <Text variant="caption" color="textSecondary">
-              {formatDateTime(entry.item.createdAt)}
-            </Text>
-          }
+          subtitle={`${describeChange(t, entry)} · ${formatDateTime(entry.item.createdAt)}`}
         />
       ))}
       {entries.length > rowCount && (

@@ -34,7 +34,7 @@ test('lists the pending changes by parcel, the first five at once', async () => 
   const { phone } = await startWithPendingChanges(7);
   await openSettings(phone);
   expect(screen.getByText('7 changes pending sync')).toBeOnTheScreen();
-  expect(screen.getAllByText('Received → Scheduled')).toHaveLength(5);
+  expect(screen.getAllByText('Received → Scheduled · Today 09:00')).toHaveLength(5);
 
   await pressButton('Show more (2 left)');
 

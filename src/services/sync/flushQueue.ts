@@ -66,7 +66,7 @@ export async function flushQueueBatch(data: MemberData): Promise<{ hasMore: bool
   if (data.isClosed) return { hasMore: false };
 
   projectList.includeEntries(
-    entries.filter(({ item }) => resultsById.get(item.id)?.result !== 'rejected'),
+    entries.filter(({ item }) => resultsById.get(item.id)?.result === 'applied'),
   );
   await queue.settle(new Map(results.map((result) => [result.id, getOutcome(result)])));
   await data.saveRecord('projects', projectList.getServerProjects());
