@@ -1,14 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
 import { renderApp } from '../../testing/renderApp';
-import { flushPromises } from '../../testing/server/fakeServer';
 import { createFieldServer, TestPhone } from '../../testing/server/testPhone';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await act(flushPromises);
-}
+import { pressButton, pressElement } from '../../testing/userActions';
 
 async function startWithPendingChanges(changeCount: number) {
   const server = createFieldServer(changeCount + 1);
@@ -93,7 +88,7 @@ test('switches the language', async () => {
   await openSettings(await TestPhone.start(createFieldServer()));
 
   await pressButton(/Language/);
-  fireEvent.press(screen.getByRole('radio', { name: '한국어' }));
+  await pressElement('radio', '한국어');
 
   expect(await screen.findByText('지금 동기화')).toBeOnTheScreen();
 });
@@ -102,7 +97,7 @@ test('switches the theme', async () => {
   const { context } = await openSettings(await TestPhone.start(createFieldServer()));
 
   await pressButton(/Theme/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressElement('radio', 'Dark');
 
   expect(context.preferencesStore.getState().theme).toBe('dark');
 });
