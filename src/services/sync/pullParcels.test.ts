@@ -233,23 +233,30 @@ test('a stale page does not overwrite a newer parcel', async () => {
   expect(phone.parcels.getParcel('1')?.status).toBe('scheduled');
 });
 
-test('a burst of live signals pulls the open project at once and again after a second', async () => {
-  const server = createFieldServer();
-  const phone = await TestPhone.start(server);
-  const { http, webSocket } = phone.adapters;
-  http.requests.length = 0;
+test.each([
+  ['admin', 1000],
+  ['operator', 5000],
+] as const)(
+  "a burst of signals pulls an %s's open project at once and after %i ms",
+  async (role, intervalMs) => {
+    const server = createFieldServer();
+    const phone = await TestPhone.start(server, { ...OPERATOR, role });
+    const { http, webSocket } = phone.adapters;
+    http.requests.length = 0;
 
-  for (const note of ['1', '2', '3']) {
-    server.updateParcel('1', { note });
-    webSocket.getLatestConnection().receiveFrame({ type: 'parcels', projectId: '100' });
-    await flushPromises();
-  }
-  expect(phone.parcels.getParcel('1')?.note).toBe('1');
-  await jest.advanceTimersByTimeAsync(1000);
+    for (const note of ['1', '2', '3']) {
+      server.updateParcel('1', { note });
+      webSocket.getLatestConnection().receiveFrame({ type: 'parcels', projectId: '100' });
+      await flushPromises();
+    }
+    await jest.advanceTimersByTimeAsync(intervalMs - 1);
+    expect(phone.parcels.getParcel('1')?.note).toBe('1');
+    await jest.advanceTimersByTimeAsync(1);
 
-  expect(phone.parcels.getParcel('1')?.note).toBe('3');
-  expect(http.getRequests(PULL_ROUTE)).toHaveLength(2);
-});
+    expect(phone.parcels.getParcel('1')?.note).toBe('3');
+    expect(http.getRequests(PULL_ROUTE)).toHaveLength(2);
+  },
+);
 
 test('without live updates the app polls every minute', async () => {
   const server = createFieldServer();

@@ -3,6 +3,7 @@ import { ApiError, isConnectionError } from '../api/apiError';
 import type { LiveEvent } from '../live/liveUpdates';
 import { MemberData, type MemberDataOptions } from './memberData';
 import { createParcelActions, type ParcelActions } from './parcelActions';
+import { getRefreshIntervals } from './refreshIntervals';
 import { createScheduler } from './scheduler';
 import { createSyncTasks, type SyncTasks } from './syncTasks';
 import { createThrottle } from './throttle';
@@ -16,14 +17,10 @@ export type SyncEngine = SyncTasks & {
   stop(): void;
 };
 
-// A busy project signals many times a second, to every phone of the team.
-const OPEN_PROJECT_INTERVAL_MS = 1000;
-const PROJECT_LIST_INTERVAL_MS = 3000;
-const OTHER_PROJECT_INTERVAL_MS = 30_000;
-
 export function createSyncEngine(options: MemberDataOptions): SyncEngine {
   const data = new MemberData(options);
   const { adapters, queue, statusStore } = data;
+  const intervals = getRefreshIntervals(data.member.role);
   const throttle = createThrottle();
   const scheduler = createScheduler({
     onBusy: () => statusStore.setState({ isSyncing: true }),
@@ -57,16 +54,16 @@ export function createSyncEngine(options: MemberDataOptions): SyncEngine {
   }
 
   function refreshProjectsSoon(): void {
-    throttle.run('projects', PROJECT_LIST_INTERVAL_MS, tasks.refreshProjects);
+    throttle.run('projects', intervals.projectListMs, tasks.refreshProjects);
   }
 
   function pullParcelsSoon(projectId: string): void {
     if (data.getProjectParcels(projectId).observerCount > 0) {
-      throttle.run(`open:${projectId}`, OPEN_PROJECT_INTERVAL_MS, () =>
+      throttle.run(`open:${projectId}`, intervals.openProjectMs, () =>
         tasks.pullParcels(projectId),
       );
     } else {
-      throttle.run(projectId, OTHER_PROJECT_INTERVAL_MS, () => tasks.pullIfKept(projectId));
+      throttle.run(projectId, intervals.otherProjectMs, () => tasks.pullIfKept(projectId));
     }
   }
 
