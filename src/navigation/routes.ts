@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ParcelStatus } from '../types/status';
+
 type ProjectParams = { projectId: string };
 
 export type ProjectTabParamList = {
@@ -22,7 +24,7 @@ export type RootStackParamList = {
   Project: ProjectParams & { screen?: keyof ProjectTabParamList };
   Import: ProjectParams;
   Assignment: ProjectParams;
-  Templates: ProjectParams;
+  Templates: ProjectParams & { status?: ParcelStatus };
   Outbox: ProjectParams;
   Team: undefined;
   Settings: undefined;

@@ -15,9 +15,13 @@ import { getOutboxKey } from '../../stores/useOutboxRefresh';
 import { useToast } from '../../stores/useToast';
 import { createStyles, useStyles } from '../../theme';
 import type { OutgoingMessage } from '../../types/message';
+import type { ParcelStatus } from '../../types/status';
 import { getFailureAdvice } from './failureAdvice';
 
-export type AdminActions = { correctPhone(message: OutgoingMessage): void; openTemplates(): void };
+export type AdminActions = {
+  correctPhone(message: OutgoingMessage): void;
+  openTemplates(status: ParcelStatus): void;
+};
 
 type FailureActionsProps = {
   projectId: string;
@@ -66,7 +70,7 @@ export function FailureActions({
           <Button
             {...buttonProps}
             label={t('outbox.editTemplate')}
-            onPress={adminActions.openTemplates}
+            onPress={() => adminActions.openTemplates(message.status)}
           />
         )}
         {canResend && (

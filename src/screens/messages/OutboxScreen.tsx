@@ -12,6 +12,7 @@ import { useProject } from '../../stores/useProjects';
 import { useMember } from '../../stores/useSession';
 import { createStyles, useStyles } from '../../theme';
 import type { OutgoingMessage } from '../../types/message';
+import type { ParcelStatus } from '../../types/status';
 import { OutboxFilters } from './OutboxFilters';
 import { OutboxList } from './OutboxList';
 import { useOutbox } from './useOutbox';
@@ -25,7 +26,8 @@ export function OutboxScreen({ navigation, route }: RootScreenProps<'Outbox'>): 
   const outbox = useOutbox(projectId);
   const [correctedMessage, setCorrectedMessage] = useState<OutgoingMessage | null>(null);
 
-  const openTemplates = (): void => navigation.navigate('Templates', { projectId });
+  const openTemplates = (status?: ParcelStatus): void =>
+    navigation.navigate('Templates', { projectId, status });
   const adminActions = isAdmin ? { correctPhone: setCorrectedMessage, openTemplates } : undefined;
 
   function clearFilters(): void {

@@ -22,7 +22,7 @@ export function TemplatesScreen({ navigation, route }: RootScreenProps<'Template
   const { t } = useTranslation(['messages', 'common']);
   const translateError = useTranslateError();
   const project = useProject(route.params.projectId);
-  const editor = useTemplateEditor(route.params.projectId);
+  const editor = useTemplateEditor(route.params.projectId, route.params.status);
   const editedCount = editor.drafts.filter(({ isEdited }) => isEdited).length;
   const draft = editor.drafts.find(({ status }) => status === editor.selectedStatus);
   const guard = useUnsavedChangesGuard(editedCount > 0);

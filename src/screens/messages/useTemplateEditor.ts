@@ -53,12 +53,15 @@ function buildDraft(
   };
 }
 
-export function useTemplateEditor(projectId: string): TemplateEditor {
+export function useTemplateEditor(
+  projectId: string,
+  initialStatus: ParcelStatus = 'scheduled',
+): TemplateEditor {
   const { t } = useTranslation('messages');
   const { api, adapters, queryClient } = useAppContext();
   const { refreshProjects } = useSyncEngine();
   const showToast = useToast();
-  const [selectedStatus, selectStatus] = useState<ParcelStatus>('scheduled');
+  const [selectedStatus, selectStatus] = useState(initialStatus);
   const [edits, setEdits] = useState<Partial<Record<ParcelStatus, TemplateEdit>>>({});
 
   const queryKey = ['templates', projectId];
