@@ -1,10 +1,7 @@
 """A team with one of every kind of row. The costly ones are created on first use."""
 
-import io
-import zipfile
 from functools import cached_property
 
-import shapefile
 from sqlalchemy import select
 
 from skydure.auth.passwords import hash_password
@@ -13,6 +10,7 @@ from skydure.imports.processing import process_job
 from skydure.messages.models import FailureReason, OutgoingMessage
 from tests.accounts import PASSWORD, read_latest_code, send_invitation, sign_in
 from tests.factories import build_headers
+from tests.imports.layers import FIELDS, build_zip
 
 OWNER_PHONE = "+821012344821"
 # The columns are PNU, owner, phone, crop and remarks. A phone number can be in any of them.
@@ -25,19 +23,7 @@ FILE_ROWS = [
 
 
 def build_archive():
-    streams = {extension: io.BytesIO() for extension in ("shp", "shx", "dbf")}
-    with shapefile.Writer(shapeType=shapefile.POLYGON, **streams) as writer:
-        for column_name in ("PNU", "성명", "연락처", "작물", "비고"):
-            writer.field(column_name, "C", 50)
-        for index, row in enumerate(FILE_ROWS):
-            x, y = 186_000 + 50 * index, 255_000
-            writer.poly([[(x, y), (x, y + 40), (x + 40, y + 40), (x + 40, y), (x, y)]])
-            writer.record(*row)
-    archive = io.BytesIO()
-    with zipfile.ZipFile(archive, "w") as zip_file:
-        for extension, stream in streams.items():
-            zip_file.writestr(f"parcels.{extension}", stream.getvalue())
-    return archive.getvalue()
+    return build_zip(FILE_ROWS, fields=[*FIELDS, ("REMARKS", "C", 40)])
 
 
 class Scenario:
