@@ -10,6 +10,15 @@ function buildGridIndex(count: number, pitchDegrees?: number) {
   return completeTask(buildShapeIndex(createShapeGrid(count, pitchDegrees)));
 }
 
+it('indexes a few very detailed shapes in several steps', () => {
+  const shapes = createShapeGrid(10).map((shape) => ({
+    ...shape,
+    geometry: { ...shape.geometry, coordinates: [Array(10_000).fill([126.85, 35.8])] },
+  }));
+
+  expect([...buildShapeIndex(shapes)]).toHaveLength(2);
+});
+
 describe('cullShapes', () => {
   it('finds shapes in every tree of a large index', () => {
     const index = buildGridIndex(2_500, 0.01);

@@ -1,11 +1,13 @@
 import Flatbush from 'flatbush';
 
 import type { Bounds, MapShape } from '../../types/geometry';
-import { type IncrementalTask, processInBatches } from '../incrementalTask';
-import { getGeometryBounds, mergeBounds } from './bounds';
+import type { IncrementalTask } from '../incrementalTask';
+import { getGeometryBounds, getParts, mergeBounds } from './bounds';
 
 /** Packing one tree cannot be interrupted, so a large project gets several small ones. */
-const SHAPES_PER_TREE = 1000;
+const SHAPES_PER_TREE = 1_000;
+/** A single parcel may have 10,000 vertices. */
+const VERTICES_PER_STEP = 40_000;
 
 export type IndexedShape<Shape extends MapShape = MapShape> = { shape: Shape; bounds: Bounds };
 
@@ -19,18 +21,27 @@ export function* buildShapeIndex<Shape extends MapShape>(
   shapes: readonly Shape[],
 ): IncrementalTask<ShapeIndex<Shape>> {
   const index: ShapeIndex<Shape> = { entries: [], entriesById: new Map(), trees: [] };
-  yield* processInBatches(shapes, SHAPES_PER_TREE, (batch) => {
+  for (let start = 0; start < shapes.length; start += SHAPES_PER_TREE) {
+    if (start > 0) yield;
+    const batch = shapes.slice(start, start + SHAPES_PER_TREE);
     const tree = new Flatbush(batch.length);
+    let vertexCount = 0;
     for (const shape of batch) {
       const bounds = getGeometryBounds(shape.geometry);
       const entry = { shape, bounds };
       tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
       index.entries.push(entry);
       index.entriesById.set(shape.id, entry);
+
+      for (const [outerRing = []] of getParts(shape.geometry)) vertexCount += outerRing.length;
+      if (vertexCount > VERTICES_PER_STEP) {
+        vertexCount = 0;
+        yield;
+      }
     }
     tree.finish();
     index.trees.push(tree);
-  });
+  }
   return index;
 }
 

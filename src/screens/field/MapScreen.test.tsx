@@ -4,13 +4,12 @@ import { createFakeAdapters } from '../../testing/createFakeAdapters';
 import { createErrorResponse } from '../../testing/fakeHttp';
 import { getMapCamera } from '../../testing/mapFixtures';
 import { createFieldServer, OPERATOR } from '../../testing/server/testPhone';
+import { pressButton, pressElement } from '../../testing/userActions';
 import {
   ADMIN,
   advanceTime,
   COLLABORATOR,
   openParcel,
-  pressButton,
-  pressElement,
   renderField,
   setConnected,
   syncNow,
@@ -24,7 +23,7 @@ function listPolygonIds() {
 
 async function chooseFilter(name: string) {
   await pressButton(/^Status filter/);
-  await pressElement(screen.getByRole('radio', { name }));
+  await pressElement('radio', name);
 }
 
 it("shows only an operator's parcels, with what is left", async () => {

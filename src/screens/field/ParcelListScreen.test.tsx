@@ -4,7 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as parcelGroups from '../../domain/parcelGroups';
 import { type FakeServer, flushPromises } from '../../testing/server/fakeServer';
 import { createFieldServer } from '../../testing/server/testPhone';
-import { pressButton, pressElement, renderField, syncNow } from './testing/renderField';
+import { pressButton } from '../../testing/userActions';
+import { pressTestId, renderField, syncNow } from './testing/renderField';
 
 function renderList(server: FakeServer) {
   return renderField(server, { tab: 'List' });
@@ -54,7 +55,7 @@ it('opens the parcel sheet', async () => {
   const server = createFieldServer(2);
   await renderList(server);
 
-  await pressElement(screen.getByTestId('parcel-row-2'));
+  await pressTestId('parcel-row-2');
   await pressButton('Schedule');
 
   expect(getStatus(server, '2')).toBe('scheduled');

@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { useMember } from '../../../stores/useSession';
 import { createStyles, useStyles } from '../../../theme';
 import type { ParcelStatus, Progress } from '../../../types/parcel';
+import type { Role } from '../../../types/session';
 import { ScopeToggle } from '../ScopeToggle';
 import { MapButton } from './MapButton';
 import { StatusFilter } from './StatusFilter';
@@ -13,7 +14,12 @@ import type { LocateMe } from './useLocateMe';
 
 /** Google's terms require its logo, at the bottom left, to stay visible. */
 const LOGO_CLEARANCE = 32;
-export const CONTROLS_HEIGHT = LOGO_CLEARANCE + 56;
+const ROW_HEIGHT = 60;
+
+/** An admin has a second row, for Mine / All. */
+export function getControlsHeight(role: Role | null): number {
+  return LOGO_CLEARANCE + ROW_HEIGHT * (role === 'admin' ? 2 : 1);
+}
 
 export type MapControlsProps = {
   progress: Progress;

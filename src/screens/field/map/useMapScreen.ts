@@ -7,7 +7,7 @@ import { useMember } from '../../../stores/useSession';
 import type { ParcelShape, ParcelStatus } from '../../../types/parcel';
 import { type FieldParcels, useFieldParcels } from '../useFieldParcels';
 import { type ParcelSelection, useParcelSelection } from '../useParcelSelection';
-import { CONTROLS_HEIGHT, type MapControlsProps } from './MapControls';
+import { getControlsHeight, type MapControlsProps } from './MapControls';
 import { useLocateMe } from './useLocateMe';
 
 type MapScreenModel = {
@@ -54,7 +54,7 @@ export function useMapScreen(projectId: string): MapScreenModel {
       getShapeState,
       isInitiallyFitted: isOwnShape,
       focusedId,
-      bottomInset: CONTROLS_HEIGHT,
+      bottomInset: getControlsHeight(member.role),
       showsUserLocation: location.permission === 'granted',
       onShapePress: ({ id }) => selection.openParcel(id),
       onBackgroundPress: selection.closeParcel,

@@ -2,13 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPromises } from '../../../testing/server/fakeServer';
 import { createFieldServer } from '../../../testing/server/testPhone';
-import {
-  openParcel,
-  pressButton,
-  pressElement,
-  renderField,
-  syncNow,
-} from '../testing/renderField';
+import { pressButton } from '../../../testing/userActions';
+import { openParcel, renderField, syncNow } from '../testing/renderField';
 
 const NOTE = '북쪽에 전깃줄';
 
@@ -19,10 +14,6 @@ async function openNote(typedText?: string) {
   await pressButton('Add a note');
   if (typedText) fireEvent.changeText(screen.getByLabelText('Note'), typedText);
   return { server, app };
-}
-
-function closeNote() {
-  return pressElement(screen.getAllByRole('button', { name: 'Close' }).at(-1)!);
 }
 
 it('saves the note and shows it on the sheet', async () => {
@@ -37,7 +28,7 @@ it('saves the note and shows it on the sheet', async () => {
 it('saves when closed', async () => {
   const { server } = await openNote(NOTE);
 
-  await closeNote();
+  await pressButton('Close');
 
   expect(server.getRecord('1').parcel.note).toBe(NOTE);
 });
@@ -67,7 +58,7 @@ it('does not overwrite a newer note when nothing was typed', async () => {
   server.updateParcel('1', { note: '다른 메모' });
   await syncNow(app);
 
-  await closeNote();
+  await pressButton('Close');
 
   expect(server.getRecord('1').parcel.note).toBe('다른 메모');
 });
@@ -76,7 +67,7 @@ it('stays open with the text when storage is full, until it is discarded', async
   const { app } = await openNote(NOTE);
   app.adapters.storage.isFull = true;
 
-  await closeNote();
+  await pressButton('Close');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
   expect(screen.getByText(/^Not saved, because/)).toBeOnTheScreen();
 

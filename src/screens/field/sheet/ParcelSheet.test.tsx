@@ -3,13 +3,12 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFieldServer, OTHER_OPERATOR, TestPhone } from '../../../testing/server/testPhone';
+import { pressButton, pressElement } from '../../../testing/userActions';
 import {
   ADMIN,
   advanceTime,
   COLLABORATOR,
   openParcel,
-  pressButton,
-  pressElement,
   renderField,
   setConnected,
   syncNow,
@@ -166,8 +165,8 @@ describe('Undo last', () => {
       await advanceTime(app, 1_000);
     }
 
-    await pressElement(getUndoButton());
-    await pressElement(getUndoButton());
+    await pressButton('Undo last');
+    await pressButton('Undo last');
 
     expect(server.getRecord('1').parcel.status).toBe('scheduled');
   });
@@ -217,7 +216,7 @@ describe('roles', () => {
     await renderSheet(server, { member: ADMIN });
 
     await pressButton('Set status');
-    await pressElement(screen.getByRole('radio', { name: 'Completed' }));
+    await pressElement('radio', 'Completed');
 
     expect(server.getRecord('1').parcel.status).toBe('completed');
   });
@@ -227,7 +226,7 @@ describe('roles', () => {
     await renderSheet(server, { member: ADMIN });
 
     await pressButton('Set status');
-    await pressElement(screen.getByRole('radio', { name: 'Scheduled' }));
+    await pressElement('radio', 'Scheduled');
     expect(server.getRecord('1').parcel.status).toBe('completed');
 
     await pressButton('Move back');

@@ -34,17 +34,13 @@ export async function advanceTime({ adapters }: TestApp, durationMs: number) {
   });
 }
 
-export async function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
-  fireEvent.press(element);
+export async function pressTestId(testId: string) {
+  fireEvent.press(screen.getByTestId(testId));
   await act(flushPromises);
 }
 
-export function pressButton(name: string | RegExp) {
-  return pressElement(screen.getByRole('button', { name }));
-}
-
 export function openParcel(parcelId: string) {
-  return pressElement(screen.getByTestId(`polygon-${parcelId}`));
+  return pressTestId(`polygon-${parcelId}`);
 }
 
 export async function setConnected({ adapters }: TestApp, isConnected: boolean) {
