@@ -9,7 +9,17 @@ import {
 } from '../dev/client/projects';
 import type { ParcelRow } from '../dev/seed/parcelZip';
 import { FieldPage } from './support/field';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
+
+const test = base.extend<{ openProjectAs(account: Account): Promise<FieldPage> }>({
+  openProjectAs: ({ page, t, openApp, project }, provide) =>
+    provide(async (account) => {
+      const field = new FieldPage(page, t);
+      await openApp(account);
+      await field.openProject(project);
+      return field;
+    }),
+});
 
 async function createOperatorWithParcels(admin: Account, project: Project, rows: ParcelRow[]) {
   const operator = await addMember(admin, { role: 'operator' });
@@ -26,7 +36,7 @@ test('acceptance 4: a status change sends a text', async ({
   admin,
   project,
   page,
-  openApp,
+  openProjectAs,
   t,
   listMessages,
 }) => {
@@ -42,9 +52,7 @@ test('acceptance 4: a status change sends a text', async ({
     await getData(admin.api.PUT('/templates', { body }));
   }
   await setStatus(admin, [parcel], 'scheduled');
-  const field = new FieldPage(page, t);
-  await openApp(operator);
-  await field.openProject(project);
+  const field = await openProjectAs(operator);
   await field.expectStatus(parcel, 'scheduled');
 
   await field.advanceParcel(parcel, 'started');
@@ -61,15 +69,11 @@ test('acceptance 4: a status change sends a text', async ({
 test('acceptance 10: a collaborator sees no status buttons and no phone number', async ({
   admin,
   project,
-  page,
-  openApp,
-  t,
+  openProjectAs,
 }) => {
   const [parcel] = await importParcels(admin, project.id, { parcels: [{}] });
   const collaborator = await addMember(admin, { role: 'collaborator', projectIds: [project.id] });
-  const field = new FieldPage(page, t);
-  await openApp(collaborator);
-  await field.openProject(project);
+  const field = await openProjectAs(collaborator);
 
   await field.openParcel(parcel!);
 
@@ -82,13 +86,11 @@ test('acceptance 11: Navigate opens Kakao Navi at the centroid', async ({
   admin,
   project,
   page,
-  openApp,
+  openProjectAs,
   t,
 }) => {
   const { operator, parcel } = await createOperatorWithParcels(admin, project, [{}]);
-  const field = new FieldPage(page, t);
-  await openApp(operator);
-  await field.openProject(project);
+  const field = await openProjectAs(operator);
   await field.openParcel(parcel);
 
   await page.getByRole('button', { name: t('field:sheet.navigate') }).click();
@@ -110,13 +112,11 @@ test('a swipe advances one parcel and Undo takes it back', async ({
   admin,
   project,
   page,
-  openApp,
+  openProjectAs,
   t,
 }) => {
   const { operator, parcels } = await createOperatorWithParcels(admin, project, [{}, {}]);
-  const field = new FieldPage(page, t);
-  await openApp(operator);
-  await field.openProject(project);
+  const field = await openProjectAs(operator);
   await field.openTab('List');
 
   await field.swipeRow(parcels[1]!);
@@ -132,13 +132,11 @@ test('a double tap advances once, and Undo says that the text has gone', async (
   admin,
   project,
   page,
-  openApp,
+  openProjectAs,
   t,
 }) => {
   const { operator, parcel } = await createOperatorWithParcels(admin, project, [{}]);
-  const field = new FieldPage(page, t);
-  await openApp(operator);
-  await field.openProject(project);
+  const field = await openProjectAs(operator);
   await field.openParcel(parcel);
 
   await field.nextStatusButton.dblclick({ delay: 60 });
