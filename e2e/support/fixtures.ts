@@ -60,6 +60,7 @@ function collectErrors(context: BrowserContext, errors: Error[]): void {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   stack: ({}, provide) => provide(JSON.parse(process.env.E2E_STACK!)),
   admin: async ({ stack }, provide) => provide(await createTeam(stack)),
   project: async ({ admin }, provide) => provide(await createProject(admin)),
