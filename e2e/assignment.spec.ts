@@ -1,6 +1,7 @@
 import { addMember } from '../dev/client/accounts';
 import { importParcels, setStatus } from '../dev/client/projects';
-import { chooseOption, dragLasso, openAssignment, pressButton } from './support/assignment';
+import { pressButton } from './support/accounts';
+import { chooseOption, dragLasso, openAssignment } from './support/assignment';
 import { openProjectTab } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,6 @@
 import { importParcels } from '../../dev/client/projects';
-import { chooseOption, dragLasso, openAssignment, pressButton } from '../support/assignment';
+import { pressButton } from '../support/accounts';
+import { chooseOption, dragLasso, openAssignment } from '../support/assignment';
 import { createWorkInProgress } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 

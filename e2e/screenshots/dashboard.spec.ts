@@ -1,5 +1,5 @@
 import { createProject } from '../../dev/client/projects';
-import { pressButton } from '../support/assignment';
+import { pressButton } from '../support/accounts';
 import { createWorkInProgress, openProjectTab } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 

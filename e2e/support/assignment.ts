@@ -24,10 +24,6 @@ export async function dragLasso(page: Page, radiusX: number, radiusY: number): P
   await page.mouse.up();
 }
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
