@@ -5,6 +5,7 @@ A write moves its parcel to the end of that order, so no write between two pages
 
 from bisect import bisect_right
 from itertools import accumulate
+from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
@@ -20,10 +21,9 @@ from skydure.parcels.cursor import (
 from skydure.parcels.models import REVISION_INDEX_NAME, FormerAssignment, Parcel
 from skydure.parcels.scope import build_parcel_scope, build_visible_condition, list_holder_ids
 from skydure.parcels.serialization import (
-    SELECT_PARCEL_ROWS,
     JsonObject,
     begin_snapshot,
-    serialize_parcels,
+    load_parcels,
 )
 from skydure.projects.access import get_project
 from skydure.projects.models import Project
@@ -31,6 +31,13 @@ from skydure.projects.models import Project
 MAX_PAGE_PARCEL_COUNT = 1000
 # Bounds the geometries and notes of a page, since the phone parses a page in one task.
 MAX_PAGE_BYTES = 1_000_000
+
+
+class PageEntry(NamedTuple):
+    id: int
+    revision: int
+    # 0 for a parcel that the client must remove.
+    byte_count: int
 
 
 def load_delta(
@@ -44,8 +51,7 @@ def load_delta(
     visible_ids, removed_ids, next_cursor = select_page(session, caller, project, cursor)
     parcels = []
     if visible_ids:
-        rows = session.connection().execute(SELECT_PARCEL_ROWS.where(Parcel.id.in_(visible_ids)))
-        parcels = serialize_parcels(session, caller=caller, rows=rows.all())
+        parcels = load_parcels(session, Parcel.id.in_(visible_ids), caller=caller)
     total_count = None
     if parsed_cursor is None:
         total_count = session.scalar(
@@ -69,8 +75,8 @@ def select_page(
     """Returns the ids to send, the ids to remove, and the next page's cursor if there is one."""
     is_visible = build_visible_condition(caller)
     byte_count = func.if_(is_visible, func.length(Parcel.geometry) + func.length(Parcel.note), 0)
-    rows = session.execute(
-        select(Parcel.id, Parcel.revision, byte_count.label("byte_count"))
+    result = session.connection().execute(
+        select(Parcel.id, Parcel.revision, byte_count)
         .with_hint(Parcel, f"FORCE INDEX ({REVISION_INDEX_NAME})")
         .where(
             Parcel.project_id == project.id,
@@ -82,7 +88,8 @@ def select_page(
         )
         .order_by(Parcel.revision, Parcel.id)
         .limit(MAX_PAGE_PARCEL_COUNT + 1)
-    ).all()
+    )
+    rows = [PageEntry._make(row) for row in result.all()]
     fitting_count = bisect_right(list(accumulate(row.byte_count for row in rows)), MAX_PAGE_BYTES)
     page = rows[: min(max(fitting_count, 1), MAX_PAGE_PARCEL_COUNT)]
     next_cursor = None

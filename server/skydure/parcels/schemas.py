@@ -73,10 +73,9 @@ class ParcelDeltaResponse(Schema):
     total_count: int | None = Field(description="Set on the first page of a full download.")
 
 
-class AssignmentRequest(Schema):
+class Reassignment(Schema):
     """Names an assignee or a work team. With neither, it unassigns the parcels."""
 
-    parcel_ids: ParcelIds
     assignee: Id | None = None
     assigned_team: Id | None = None
 
@@ -85,6 +84,10 @@ class AssignmentRequest(Schema):
         if self.assignee is not None and self.assigned_team is not None:
             raise ValueError("assignee and assignedTeam are mutually exclusive")
         return self
+
+
+class AssignmentRequest(Reassignment):
+    parcel_ids: ParcelIds
 
 
 class BulkChangeResponse(Schema):

@@ -1,11 +1,13 @@
 """Builds ParcelResponse bodies without Pydantic, which would parse every geometry."""
 
 from collections.abc import Sequence
-from typing import Any
+from datetime import datetime
+from decimal import Decimal
+from typing import Any, NamedTuple
 
 import orjson
 from fastapi import Response
-from sqlalchemy import Row, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
@@ -13,31 +15,36 @@ from skydure.parcels.events import load_histories
 from skydure.parcels.history import Event
 from skydure.parcels.models import SOURCE_CRS, Parcel
 from skydure.parcels.phones import mask_phone
+from skydure.parcels.status import ParcelStatus
 from skydure.teams.models import Role
 
 JsonObject = dict[str, Any]
 
-SELECT_PARCEL_ROWS = select(
-    Parcel.id,
-    Parcel.project_id,
-    Parcel.parcel_no,
-    Parcel.display_label,
-    Parcel.crop,
-    Parcel.owner_name,
-    Parcel.owner_phone,
-    Parcel.area_m2,
-    Parcel.geometry,
-    Parcel.centroid_lat,
-    Parcel.centroid_lng,
-    Parcel.status,
-    Parcel.assignee_id,
-    Parcel.assigned_team_id,
-    Parcel.note,
-    Parcel.updated_at,
-    Parcel.updated_by,
-    Parcel.version,
-)
-ParcelRow = Row[*tuple[Any, ...]]
+
+class ParcelRow(NamedTuple):
+    """The columns of a response. Its attributes are several times faster than a Row's."""
+
+    id: int
+    project_id: int
+    parcel_no: str
+    display_label: str
+    crop: str | None
+    owner_name: str
+    owner_phone: str | None
+    area_m2: Decimal
+    geometry: str
+    centroid_lat: float
+    centroid_lng: float
+    status: ParcelStatus
+    assignee_id: int | None
+    assigned_team_id: int | None
+    note: str
+    updated_at: datetime
+    updated_by: int
+    version: int
+
+
+SELECT_PARCEL_ROWS = select(*(getattr(Parcel, name) for name in ParcelRow._fields))
 
 
 def begin_snapshot(session: Session) -> None:
@@ -46,9 +53,11 @@ def begin_snapshot(session: Session) -> None:
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
-def serialize_parcels(
-    session: Session, *, caller: Caller, rows: Sequence[ParcelRow]
+def load_parcels(
+    session: Session, *conditions: ColumnElement[bool], caller: Caller
 ) -> list[JsonObject]:
+    result = session.connection().execute(SELECT_PARCEL_ROWS.where(*conditions))
+    rows = [ParcelRow._make(row) for row in result.all()]
     histories = load_histories(session, [row.id for row in rows])
     return [serialize_parcel(row, histories[row.id], caller) for row in rows]
 

@@ -12,10 +12,9 @@ from skydure.parcels.locking import lock_projects
 from skydure.parcels.models import Parcel
 from skydure.parcels.scope import build_visible_condition
 from skydure.parcels.serialization import (
-    SELECT_PARCEL_ROWS,
     JsonObject,
     begin_snapshot,
-    serialize_parcels,
+    load_parcels,
 )
 from skydure.sync.authorization import select_writable_ids
 from skydure.sync.models import ProcessedItem
@@ -102,14 +101,13 @@ def load_outcomes(
 def load_visible_parcels(
     session: Session, caller: Caller, parcel_ids: Collection[int]
 ) -> dict[int, JsonObject]:
-    rows = session.connection().execute(
-        SELECT_PARCEL_ROWS.where(
-            Parcel.id.in_(parcel_ids),
-            Parcel.team_id == caller.team_id,
-            build_visible_condition(caller),
-        )
+    parcels = load_parcels(
+        session,
+        Parcel.id.in_(parcel_ids),
+        Parcel.team_id == caller.team_id,
+        build_visible_condition(caller),
+        caller=caller,
     )
-    parcels = serialize_parcels(session, caller=caller, rows=rows.all())
     return {int(parcel["id"]): parcel for parcel in parcels}
 
 

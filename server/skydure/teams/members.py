@@ -6,11 +6,12 @@ from sqlalchemy.orm import Session
 
 from skydure.errors import NotFoundError
 from skydure.parcels.reassignment import count_open_parcels, reassign_open_parcels
+from skydure.parcels.schemas import Reassignment
 from skydure.projects.models import ProjectCollaborator
 from skydure.teams.access import refuse_last_admin, set_projects, set_work_team, validate_access
 from skydure.teams.locks import begin_team_change
 from skydure.teams.models import Member, Role
-from skydure.teams.schemas import AccessRequest, MemberResponse, OpenParcelsResponse, Reassignment
+from skydure.teams.schemas import AccessRequest, MemberResponse, OpenParcelsResponse
 
 
 def get_member(session: Session, *, team_id: int, member_id: int) -> Member:

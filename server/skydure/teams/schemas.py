@@ -5,6 +5,7 @@ from pydantic import Field, model_validator
 
 from skydure.auth.schemas import Code, Email
 from skydure.mail.models import MailState
+from skydure.parcels.schemas import Reassignment
 from skydure.schemas import Id, Name, Schema
 from skydure.teams.models import Role
 
@@ -65,19 +66,6 @@ class MemberResponse(Schema):
 
 class OpenParcelsResponse(Schema):
     parcel_count: int
-
-
-class Reassignment(Schema):
-    """With neither field, the parcels become unassigned."""
-
-    assignee: Id | None = None
-    assigned_team: Id | None = None
-
-    @model_validator(mode="after")
-    def validate_single_target(self) -> Self:
-        if self.assignee is not None and self.assigned_team is not None:
-            raise ValueError("assignee and assignedTeam are mutually exclusive")
-        return self
 
 
 class DeactivationRequest(Schema):
