@@ -1,7 +1,7 @@
 """EPSG:5174: recognising it in a .prj, and converting from it."""
 
 import math
-from functools import cache
+from functools import cache, lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
@@ -22,6 +22,7 @@ MAXIMUM_CORNER = (645_000, 575_000)
 MAXIMUM_DEGREES = 180
 
 
+@lru_cache(maxsize=16)
 def validate_crs(prj_text: str) -> None:
     try:
         crs = get_horizontal_crs(CRS.from_wkt(prj_text))

@@ -1,5 +1,6 @@
 """Builds, validates, measures and converts the polygons of a layer, all at once."""
 
+from itertools import accumulate
 from typing import NamedTuple
 
 import numpy as np
@@ -15,6 +16,9 @@ Geometries = NDArray[np.object_]
 
 MIN_AREA_M2 = 0.005
 MAX_REPAIR_AREA_CHANGE_M2 = 0.01
+MAX_CROSSING_COUNT = 200
+MAX_UNCHECKED_VERTEX_COUNT = 20
+EDGE_BATCH_SIZE = 100
 
 
 class ParcelGeometry(NamedTuple):
@@ -29,8 +33,7 @@ def build_geometries(rings: Rings, *, rows: list[int]) -> list[ParcelGeometry | 
     validate_location(rings, rows)
     polygons = assemble_polygons(rings, shape_count=len(rows))
     original_areas = shapely.area(polygons)
-    is_invalid = ~shapely.is_valid(polygons)
-    polygons[is_invalid] = repair_polygons(polygons[is_invalid])
+    polygons = repair_polygons(polygons)
     areas = shapely.area(polygons)
     is_distorted = np.abs(areas - original_areas) >= MAX_REPAIR_AREA_CHANGE_M2
     is_accepted = ~is_distorted & (areas >= MIN_AREA_M2)
@@ -92,7 +95,28 @@ def nest_rings(ring_polygons: Geometries) -> shapely.Geometry:
 
 
 def repair_polygons(polygons: Geometries) -> Geometries:
-    return shapely.make_valid(polygons, method="structure", keep_collapsed=False)
+    """Repairing millions of crossings takes gigabytes, so such a polygon becomes its hull."""
+    repaired = polygons.copy()
+    is_invalid = ~shapely.is_valid(polygons)
+    is_complex = shapely.get_num_coordinates(polygons) > MAX_UNCHECKED_VERTEX_COUNT
+    for index in np.flatnonzero(is_invalid & is_complex):
+        if has_too_many_crossings(polygons[index]):
+            repaired[index] = polygons[index].convex_hull
+    repaired[is_invalid] = shapely.make_valid(
+        repaired[is_invalid], method="structure", keep_collapsed=False
+    )
+    return repaired
+
+
+def has_too_many_crossings(polygon: shapely.Geometry) -> bool:
+    rings = shapely.get_rings(shapely.get_parts(polygon))
+    points, ring_indexes = shapely.get_coordinates(rings, return_index=True)
+    point_pairs = np.stack([points[:-1], points[1:]], axis=1)
+    edges = np.asarray(shapely.linestrings(point_pairs[ring_indexes[:-1] == ring_indexes[1:]]))
+    tree = shapely.STRtree(edges)
+    batches = np.array_split(edges, 1 + len(edges) // EDGE_BATCH_SIZE)
+    counts = accumulate(tree.query(batch, predicate="crosses").shape[1] for batch in batches)
+    return any(count > MAX_CROSSING_COUNT for count in counts)
 
 
 def convert_polygons(polygons: Geometries) -> list[ParcelGeometry]:

@@ -1,5 +1,6 @@
 """The first step of a job: from the stored zip to a report and staged parcels."""
 
+from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
 
 from sqlalchemy.orm import Session
@@ -33,8 +34,13 @@ def build_preview(session: Session, job: ImportJob) -> tuple[ColumnMap, ImportRe
         rings = read_rings(
             layer, record_indexes=table.record_indexes, record_count=table.record_count
         )
-        geometries = build_geometries(rings, rows=[index + 1 for index in table.record_indexes])
-        column_map = choose_column_map(session, job, table)
+        rows = [index + 1 for index in table.record_indexes]
+        # shapely and pyproj release the GIL, so they work while pyshp reads the columns.
+        with ThreadPoolExecutor(max_workers=1) as executor:
+            geometries_future = executor.submit(build_geometries, rings, rows=rows)
+            column_map = choose_column_map(session, job, table)
+            table.load_columns(column_map.list_indexes())
+        geometries = geometries_future.result()
         report = ImportReport(
             columns=describe_columns(table),
             row_count=len(table.record_indexes),

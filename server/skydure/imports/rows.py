@@ -15,7 +15,7 @@ from skydure.parcels.phones import mask_phone_like_values, normalize_phone
 
 Value = TypeVar("Value")
 
-PNU_PATTERN = re.compile(r"[0-9]{10}(?P<land_type>[0-9])(?P<main>[0-9]{4})(?P<sub>[0-9]{4})")
+PNU_PATTERN = re.compile(r"[1-5][0-9]{9}(?P<land_type>[0-9])(?P<main>[0-9]{4})(?P<sub>[0-9]{4})")
 FOREST_LAND_TYPE = "2"
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\b\d(?:\.\d+)?E\+\d+\b", re.IGNORECASE)
 MAX_REJECT_LABEL_LENGTH = 40
@@ -46,7 +46,7 @@ class FileContent:
 def build_parcels(
     table: AttributeTable, column_map: ColumnMap, geometries: list[ParcelGeometry | RejectDetail]
 ) -> tuple[FileContent, list[RejectedRow]]:
-    table.load_columns(column_map.list_indexes())
+    """The mapped columns must be loaded."""
     rows = zip(
         table.record_indexes,
         build_parcel_nos(table, column_map.parcel_no),
@@ -113,6 +113,8 @@ def decode_lot_number(parcel_no: str) -> str | None:
 def find_parcel_no_fault(parcel_no: str) -> RejectDetail | None:
     if not parcel_no:
         return RejectDetail.EMPTY
+    if PNU_PATTERN.fullmatch(parcel_no):
+        return None
     if len(parcel_no) > MAX_PARCEL_NO_LENGTH:
         return RejectDetail.TOO_LONG
     if SCIENTIFIC_NOTATION_PATTERN.search(parcel_no):

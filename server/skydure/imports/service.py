@@ -9,9 +9,9 @@ from skydure.auth.permissions import Caller
 from skydure.clock import get_current_time
 from skydure.columns import generate_id
 from skydure.database import run_after_commit
-from skydure.errors import InvalidRequestError
+from skydure.errors import ApiError, InvalidRequestError
 from skydure.imports.errors import ImportBusyError, ImportOutdatedError, NothingToImportError
-from skydure.imports.file_store import JobFile, create_file
+from skydure.imports.file_store import JobFile, create_file, delete_job_files
 from skydure.imports.jobs import find_latest_job, lock_job, read_report, set_job_state
 from skydure.imports.models import (
     MAX_FILE_NAME_LENGTH,
@@ -38,10 +38,14 @@ def create_job(
     )
     with create_file(job.id, JobFile.ARCHIVE) as stream:
         shutil.copyfileobj(archive, stream)
-    project = lock_project(session, team_id=caller.team_id, project_id=project_id)
-    previous_job = find_latest_job(session, project_id, ImportJob.state.in_(UNFINISHED_STATES))
-    if previous_job is not None:
-        supersede_job(session, project, previous_job)
+    try:
+        project = lock_project(session, team_id=caller.team_id, project_id=project_id)
+        previous_job = find_latest_job(session, project_id, ImportJob.state.in_(UNFINISHED_STATES))
+        if previous_job is not None:
+            supersede_job(session, project, previous_job)
+    except ApiError:
+        delete_job_files(job.id)
+        raise
     queue_step(session, caller, project, job, JobStep.PREVIEW)
     session.add(job)
     session.flush()

@@ -37,7 +37,9 @@ def build_upsert(session: Session, project: Project, member_id: int) -> Insert:
         f"file_{name} {compile_column_type(session, name)} PATH '$[{index}]'"
         for index, name in enumerate(FILE_COLUMN_NAMES)
     )
-    file_rows = text(f"JSON_TABLE(:rows_json, '$[*]' COLUMNS ({definitions})) AS file_rows")
+    # PyMySQL escapes bytes several times faster than text that has Hangul.
+    document = "CONVERT(:rows_json USING utf8mb4)"
+    file_rows = text(f"JSON_TABLE({document}, '$[*]' COLUMNS ({definitions})) AS file_rows")
     shared_values = {
         "project_id": project.id,
         "team_id": project.team_id,
@@ -68,12 +70,12 @@ def compile_column_type(session: Session, name: str) -> str:
     return column_type.compile(session.get_bind().dialect) + character_set
 
 
-def serialize_batches(parcels: list[PlannedParcel]) -> Iterator[str]:
+def serialize_batches(parcels: list[PlannedParcel]) -> Iterator[bytes]:
     rows: list[bytes] = []
     byte_count = 0
     for index, planned in enumerate(parcels, start=1):
         rows.append(orjson.dumps((planned.parcel.parcel_no, *planned.values), default=str))
         byte_count += len(rows[-1])
         if byte_count >= MAX_BATCH_BYTES or index == len(parcels):
-            yield f"[{b','.join(rows).decode()}]"
+            yield b"[" + b",".join(rows) + b"]"
             rows, byte_count = [], 0

@@ -123,6 +123,17 @@ def test_file_at_the_parcel_vertex_and_size_limits_imports_within_1_gb(importer)
     assert max(preview_megabytes, confirm_megabytes) < 1_000
 
 
+def test_ring_that_crosses_itself_millions_of_times_is_rejected_within_250_mb(importer):
+    [circle] = build_circle(10_000)
+    star = [circle[index * 4_001 % 9_999] for index in range(10_000)]
+    response = importer.post_zip(zip_layer(build_key_layer(1, [star])))
+
+    job, peak_megabytes = run_in_worker_process(importer, response)
+
+    assert [reject["detail"] for reject in job["rejects"]] == ["selfIntersection"]
+    assert peak_megabytes < 250
+
+
 def test_20_001_rows_are_too_many(importer):
     assert importer.preview_zip(zip_layer(build_key_layer(20_001)))["errorCode"] == "tooManyParcels"
 

@@ -75,6 +75,7 @@ export const importCatalog: Catalog<typeof source> = {
     ok: 'Parcels ok',
     rejected: 'Rejected',
     withoutPhone: 'No phone',
+    noIssues: 'No row is rejected or has a warning.',
     detailsFailed: 'The warnings and changes could not be loaded.',
   },
   map: {

@@ -71,6 +71,7 @@ export const importCatalog = {
     ok: '등록 가능',
     rejected: '제외',
     withoutPhone: '문자 불가',
+    noIssues: '제외되거나 주의할 행이 없습니다.',
     detailsFailed: '주의 사항과 변경 내용을 불러오지 못했습니다.',
   },
   map: {

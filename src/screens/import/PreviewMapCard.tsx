@@ -12,12 +12,20 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, useStyles } from '../../theme';
+import type { MapShape } from '../../types/geometry';
 import type { ImportJob } from '../../types/import';
 import { usePreviewShapes } from './usePreview';
 
 type PreviewMapCardProps = { job: ImportJob };
 
 const MAP_HEIGHT = 170;
+const CLOSE_UP_RADIUS_DEGREES = 0.001;
+
+/** The small map is a close-up, which shows whether the outlines match the land under them. */
+function isNearMiddleRow({ centroid }: MapShape, shapes: MapShape[]): boolean {
+  const { lat, lng } = shapes[Math.floor(shapes.length / 2)]?.centroid ?? centroid;
+  return Math.hypot(centroid.lat - lat, centroid.lng - lng) < CLOSE_UP_RADIUS_DEGREES;
+}
 
 export function PreviewMapCard({ job }: PreviewMapCardProps): ReactElement {
   const { t } = useTranslation(['import', 'common']);
@@ -32,7 +40,12 @@ export function PreviewMapCard({ job }: PreviewMapCardProps): ReactElement {
     <Card isFlush>
       {shapes && (
         <View>
-          <ParcelMap shapes={shapes} isInteractive={false} style={styles.map} />
+          <ParcelMap
+            shapes={shapes}
+            isInteractive={false}
+            isInitiallyFitted={(shape) => isNearMiddleRow(shape, shapes)}
+            style={styles.map}
+          />
           <IconButton
             isFloating
             icon="expand"

@@ -71,6 +71,9 @@ export function PreviewStep({ job, diff }: PreviewStepProps): ReactElement {
             action={{ label: t('common:actions.retry'), onPress: () => void details.refetch() }}
           />
         )}
+        {details.isSuccess && !category && (
+          <Notice tone="success" message={t('preview.noIssues')} />
+        )}
         {category && (
           <ChipRow
             options={categories.map((name) => ({
