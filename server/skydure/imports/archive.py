@@ -28,7 +28,8 @@ UTF8_NAME_FLAG = 0x800
 DIRECTORY_ENTRY_SIGNATURE = b"PK\x01\x02"
 # zipfile bounds the output of one read for these methods only.
 SUPPORTED_COMPRESSIONS = (ZIP_STORED, ZIP_DEFLATED)
-ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, ValueError, struct.error, zlib.error)
+# zipfile reports an unsupported version or feature with a subclass of RuntimeError.
+ZIP_ERRORS = (BadZipFile, EOFError, RuntimeError, ValueError, struct.error, zlib.error)
 SHAPEFILE_ERRORS = (shapefile.ShapefileException, LookupError, OverflowError, *ZIP_ERRORS)
 
 # pyshp warns about harmless header faults, and quotes cell values when it does.
