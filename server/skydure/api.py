@@ -1,6 +1,7 @@
 """The HTTP API. Run it with `uvicorn --factory skydure.api:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,6 +19,7 @@ from skydure.live.hub import LiveHub
 from skydure.live.router import router as live_router
 from skydure.logs import configure_logging
 from skydure.messages.router import router as messages_router
+from skydure.middleware import NoStoreMiddleware
 from skydure.parcels.router import router as parcels_router
 from skydure.projects.router import router as projects_router
 from skydure.schemas import ErrorResponse
@@ -71,6 +73,7 @@ def create_app() -> FastAPI:
     configure_logging()
     app = build_api()
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
@@ -78,4 +81,6 @@ def create_app() -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    # Otherwise every full collection during a large response traverses all imported modules.
+    gc.freeze()
     return app

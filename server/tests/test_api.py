@@ -11,6 +11,12 @@ def test_readiness_is_ok_with_mysql_and_redis(client):
     assert client.get("/ready").json() == {"status": "ok"}
 
 
+def test_response_is_not_cacheable(client, admin):
+    response = client.get("/projects", headers=build_headers(admin))
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 def test_unknown_route_has_an_error_code(client):
     assert client.get("/unknown").json()["code"] == "notFound"
 
