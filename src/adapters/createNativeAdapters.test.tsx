@@ -58,7 +58,11 @@ it('uploads a file as the multipart field "file" and reports a fraction', async 
     onProgress,
   });
 
-  expect(upload.mock.lastCall?.[1]).toMatchObject({ uploadType: 'multipart', fieldName: 'file' });
+  expect(upload.mock.lastCall?.[1]).toMatchObject({
+    uploadType: 'multipart',
+    fieldName: 'file',
+    sessionType: 'foreground',
+  });
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
@@ -81,4 +85,18 @@ it('reports a picked date as the local calendar day, not the UTC one', () => {
     .props.onValueChange({}, new Date('2027-08-11T00:00:00+09:00'));
 
   expect(onSelect).toHaveBeenCalledWith('2027-08-11');
+});
+
+it("keeps the date picker's handlers across renders, so that Android keeps the tapped day", () => {
+  const { Picker } = adapters.datePicker;
+  const props = { accessibilityLabel: 'Date', value: '2027-08-10', language: 'ko' };
+  const createPicker = () => (
+    <Picker {...props} colorScheme="light" onSelect={jest.fn()} onDismiss={jest.fn()} />
+  );
+  render(createPicker());
+  const { onValueChange, onDismiss } = screen.UNSAFE_getByType(DateTimePicker).props;
+
+  screen.rerender(createPicker());
+
+  expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject({ onValueChange, onDismiss });
 });

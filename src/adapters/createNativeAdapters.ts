@@ -10,7 +10,7 @@ import { nativeHapticsAdapter } from './haptics';
 import { nativeHttpAdapter } from './http';
 import { nativeIdGeneratorAdapter } from './idGenerator';
 import { nativeLocaleAdapter } from './locale';
-import { nativeLocationAdapter } from './location';
+import { createNativeLocationAdapter } from './location';
 import { NativeMapView } from './map/NativeMapView';
 import { nativeNetworkAdapter } from './network';
 import { nativeSecureStoreAdapter } from './secureStore';
@@ -30,7 +30,7 @@ export function createNativeAdapters(config: AppConfig): Adapters {
     http: nativeHttpAdapter,
     idGenerator: nativeIdGeneratorAdapter,
     locale: nativeLocaleAdapter,
-    location: nativeLocationAdapter,
+    location: createNativeLocationAdapter(),
     map: { MapView: NativeMapView },
     network: nativeNetworkAdapter,
     secureStore: nativeSecureStoreAdapter,

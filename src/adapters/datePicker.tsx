@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useStableCallback } from '../stores/useStableCallback';
+
 /** Dates are ISO 8601 calendar dates, such as "2027-08-10". */
 export type DatePickerProps = {
   accessibilityLabel: string;
@@ -21,6 +23,11 @@ export type DatePickerAdapter = {
 };
 
 function NativeDatePicker(props: DatePickerProps): ReactElement {
+  // A new handler makes Android's dialog return to `value`, losing the day that was tapped.
+  const selectDate = useStableCallback((_event: unknown, date: Date) =>
+    props.onSelect(dayjs(date).format('YYYY-MM-DD')),
+  );
+  const dismissPicker = useStableCallback(props.onDismiss);
   return (
     <DateTimePicker
       accessibilityLabel={props.accessibilityLabel}
@@ -30,8 +37,8 @@ function NativeDatePicker(props: DatePickerProps): ReactElement {
       minimumDate={props.minimumDate ? dayjs(props.minimumDate).toDate() : undefined}
       locale={props.language}
       themeVariant={props.colorScheme}
-      onValueChange={(_event, date) => props.onSelect(dayjs(date).format('YYYY-MM-DD'))}
-      onDismiss={props.onDismiss}
+      onValueChange={selectDate}
+      onDismiss={dismissPicker}
     />
   );
 }

@@ -47,6 +47,8 @@ export const nativeFilesAdapter: FilesAdapter = {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: 'application/zip',
+      // The default session on iOS waits for a connection for days instead of rejecting.
+      sessionType: 'foreground',
       headers,
       signal,
       onProgress: ({ bytesSent, totalBytes }) =>

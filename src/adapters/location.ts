@@ -9,11 +9,24 @@ export type LocationAdapter = {
   getCurrentPosition(): Promise<{ lat: number; lng: number }>;
 };
 
-export const nativeLocationAdapter: LocationAdapter = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async getCurrentPosition() {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
-    return { lat: coords.latitude, lng: coords.longitude };
-  },
-};
+export function createNativeLocationAdapter(): LocationAdapter {
+  let wasRefusedSinceLaunch = false;
+  return {
+    async getPermission() {
+      const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+      // Android reports an expired "Only this time" grant exactly like a first refusal.
+      return status === 'denied' && canAskAgain && !wasRefusedSinceLaunch ? 'undetermined' : status;
+    },
+    async requestPermission() {
+      const { status } = await Location.requestForegroundPermissionsAsync();
+      wasRefusedSinceLaunch = status === 'denied';
+      return status;
+    },
+    async getCurrentPosition() {
+      const { coords } = await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+      });
+      return { lat: coords.latitude, lng: coords.longitude };
+    },
+  };
+}

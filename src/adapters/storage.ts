@@ -14,7 +14,9 @@ export type StorageAdapter = {
 // AsyncStorage rejects an empty argument list, which callers should not have to check for.
 export const nativeStorageAdapter: StorageAdapter = {
   async multiGet(keys) {
-    return keys.length === 0 ? [] : AsyncStorage.multiGet(keys);
+    if (keys.length > 1) return AsyncStorage.multiGet(keys);
+    // Concurrent `multiGet` calls are merged and fail together; `getItem` fails only for its key.
+    return Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key)] as const));
   },
   async multiSet(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);
