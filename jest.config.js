@@ -25,7 +25,6 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-      '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
   };
