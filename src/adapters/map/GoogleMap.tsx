@@ -10,6 +10,7 @@ import { fromNativeCoordinate, fromRegion, toNativeCoordinate, toRegion } from '
 import {
   CLUSTER_OPTIONS,
   type MapMarker,
+  type MapPolygon,
   type MapViewProps,
   MAX_MAP_ZOOM,
   MIN_MAP_ZOOM,
@@ -24,6 +25,11 @@ type GoogleMapProps<Marker extends MapMarker> = MapViewProps<Marker> & {
   targetCamera: Camera;
   size: Size;
 };
+
+/** iOS stops drawing a polygon that moves among its siblings, so their order must never change. */
+function sortById(polygons: MapPolygon[]): MapPolygon[] {
+  return [...polygons].sort((first, second) => (first.id < second.id ? -1 : 1));
+}
 
 export function GoogleMap<Marker extends MapMarker>(props: GoogleMapProps<Marker>): ReactElement {
   const { targetCamera, size, polygons, annotations, markers, isInteractive } = props;
@@ -46,7 +52,7 @@ export function GoogleMap<Marker extends MapMarker>(props: GoogleMapProps<Marker
   const children = useMemo(
     () => [
       <Fragment key="shapes">
-        {polygons.map((polygon) => (
+        {sortById(polygons).map((polygon) => (
           <NativePolygon key={polygon.id} {...polygon} onPress={onPolygonPress} />
         ))}
         {annotations.map(({ key, element, position, polygonId }) => (

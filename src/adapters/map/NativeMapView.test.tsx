@@ -111,12 +111,33 @@ it('draws each part as a translucent, tappable polygon with its holes', () => {
   expect(secondPart!.holes).toEqual([]);
 });
 
-it('reports a press on any part with the id of the polygon', () => {
+it('reports a press on any part with the id of the polygon, and keeps it from the map', () => {
   const { onPolygonPress } = renderMap({ polygons: [POLYGON] });
+  const event = { stopPropagation: jest.fn() };
 
-  fireEvent.press(screen.UNSAFE_getAllByType(Polygon)[1]!);
+  fireEvent.press(screen.UNSAFE_getAllByType(Polygon)[1]!, event);
 
   expect(onPolygonPress).toHaveBeenCalledWith('7');
+  expect(event.stopPropagation).toHaveBeenCalled();
+});
+
+it.each([{ fillColor: '#35C76A' }, { isRaised: true }])('mounts a new polygon for %j', (change) => {
+  const props = renderMap({ polygons: [POLYGON] });
+  const previousPolygon = screen.UNSAFE_getAllByType(Polygon)[0]!.instance;
+
+  screen.rerender(<NativeMapView {...props} polygons={[{ ...POLYGON, ...change }]} />);
+
+  expect(screen.UNSAFE_getAllByType(Polygon)[0]!.instance === previousPolygon).toBe(false);
+});
+
+it('keeps the polygons in their order when they are passed in another', () => {
+  const otherPolygon = { ...POLYGON, id: '8', strokeWidth: 3 };
+  const props = renderMap({ polygons: [POLYGON, otherPolygon] });
+
+  screen.rerender(<NativeMapView {...props} polygons={[otherPolygon, POLYGON]} />);
+
+  const widths = screen.UNSAFE_getAllByType(Polygon).map((polygon) => polygon.props.strokeWidth);
+  expect(widths).toEqual([1.5, 1.5, 3, 3]);
 });
 
 it('reports a press on the ground but not the echo of a polygon press', () => {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { Polygon } from 'react-native-maps';
+import { Polygon, type PolygonPressEvent } from 'react-native-maps';
 
 import { getParts } from '../../domain/geometry/bounds';
 import { type MapPolygon, POLYGON_FILL_OPACITY } from './mapAdapter';
@@ -21,20 +21,30 @@ export const NativePolygon = memo(function NativePolygon(props: NativePolygonPro
     [geometry],
   );
 
+  const style = {
+    fillColor: props.fillColor + FILL_ALPHA_HEX,
+    strokeColor: props.strokeColor,
+    strokeWidth: props.strokeWidth,
+    zIndex: props.isRaised ? 2 : 1,
+  };
+
+  function handlePress(event: PolygonPressEvent): void {
+    // On iOS it would reach the map as a press on the ground at 0, 0.
+    event.stopPropagation();
+    onPress(id);
+  }
+
   return (
     <>
-      {parts.map(({ coordinates, holes }, partIndex) => (
+      {parts.map((part, partIndex) => (
         <Polygon
-          // iOS ignores changed holes unless the polygon is mounted again.
-          key={`${partIndex}:${JSON.stringify(holes)}`}
-          coordinates={coordinates}
-          holes={holes}
-          fillColor={props.fillColor + FILL_ALPHA_HEX}
-          strokeColor={props.strokeColor}
-          strokeWidth={props.strokeWidth}
-          zIndex={props.isRaised ? 2 : 1}
+          // Every change mounts a new polygon. Android restores the first props when the map is
+          // shown again; iOS ignores changed holes, and loses the polygons that a zIndex reorders.
+          key={JSON.stringify([partIndex, part, style])}
+          {...part}
+          {...style}
           tappable
-          onPress={() => onPress(id)}
+          onPress={handlePress}
         />
       ))}
     </>
