@@ -86,6 +86,8 @@ export function DockedPanel(props: DockedPanelProps): ReactElement {
         </GestureDetector>
         <ScrollView
           alwaysBounceVertical={false}
+          // A sheet opened from here is a descendant, so this view would take its first tap.
+          keyboardShouldPersistTaps="handled"
           persistentScrollbar
           onLayout={({ nativeEvent }) => setScrollHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}

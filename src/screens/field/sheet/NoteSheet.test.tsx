@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { flushPromises } from '../../../testing/server/fakeServer';
 import { createFieldServer } from '../../../testing/server/testPhone';
@@ -23,6 +24,17 @@ it('saves the note and shows it on the sheet', async () => {
 
   expect(screen.getByTestId('parcel-note')).toHaveTextContent(NOTE);
   expect(server.getRecord('1').parcel.note).toBe(NOTE);
+});
+
+it('has no scroll view around it that would take the first tap to hide the keyboard', async () => {
+  await openNote();
+
+  const scrollViews = screen.getByTestId('parcel-sheet').findAllByType(ScrollView);
+
+  expect(scrollViews.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual([
+    'handled',
+    'handled',
+  ]);
 });
 
 it('saves when closed', async () => {
