@@ -1,9 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useCallback } from 'react';
 import { Platform } from 'react-native';
-
-import { useStableCallback } from '../stores/useStableCallback';
 
 /** Dates are ISO 8601 calendar dates, such as "2027-08-10". */
 export type DatePickerProps = {
@@ -12,6 +10,7 @@ export type DatePickerProps = {
   minimumDate?: string;
   language: string;
   colorScheme: 'light' | 'dark';
+  /** Both handlers must be stable: a new one resets Android's open dialog to `value`. */
   onSelect(date: string): void;
   onDismiss(): void;
 };
@@ -23,11 +22,11 @@ export type DatePickerAdapter = {
 };
 
 function NativeDatePicker(props: DatePickerProps): ReactElement {
-  // A new handler makes Android's dialog return to `value`, losing the day that was tapped.
-  const selectDate = useStableCallback((_event: unknown, date: Date) =>
-    props.onSelect(dayjs(date).format('YYYY-MM-DD')),
+  const { onSelect } = props;
+  const selectDate = useCallback(
+    (_event: unknown, date: Date) => onSelect(dayjs(date).format('YYYY-MM-DD')),
+    [onSelect],
   );
-  const dismissPicker = useStableCallback(props.onDismiss);
   return (
     <DateTimePicker
       accessibilityLabel={props.accessibilityLabel}
@@ -38,7 +37,7 @@ function NativeDatePicker(props: DatePickerProps): ReactElement {
       locale={props.language}
       themeVariant={props.colorScheme}
       onValueChange={selectDate}
-      onDismiss={dismissPicker}
+      onDismiss={props.onDismiss}
     />
   );
 }

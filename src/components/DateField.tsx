@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../i18n/useFormatters';
 import { useAppContext } from '../stores/useAppContext';
+import { useStableCallback } from '../stores/useStableCallback';
 import { useTheme } from '../theme';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';
@@ -29,9 +30,11 @@ export function DateField({
   const { Picker, presentation } = useAppContext().adapters.datePicker;
   const [isOpen, setIsOpen] = useState(false);
 
-  function closePicker(): void {
-    setIsOpen(false);
-  }
+  const closePicker = useStableCallback(() => setIsOpen(false));
+  const selectDate = useStableCallback((date: string) => {
+    closePicker();
+    onChange(date);
+  });
 
   const picker = (
     <Picker
@@ -41,10 +44,7 @@ export function DateField({
       language={i18n.language}
       colorScheme={colorScheme}
       onDismiss={closePicker}
-      onSelect={(date) => {
-        closePicker();
-        onChange(date);
-      }}
+      onSelect={selectDate}
     />
   );
 
