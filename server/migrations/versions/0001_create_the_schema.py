@@ -180,6 +180,7 @@ def upgrade() -> None:
         ),
         sa.Column("import_error", sa.String(length=40), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("request_id", sa.String(length=64), nullable=True),
         sa.Column("created_by", sa.BigInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from skydure.columns import TABLE_OPTIONS, Base, CreatedAt, RandomId
 from skydure.schemas import MAX_NAME_LENGTH
 
+MAX_REQUEST_ID_LENGTH = 64
+
 
 class ImportState(StrEnum):
     NONE = "none"
@@ -32,6 +34,8 @@ class Project(Base):
     import_error: Mapped[str | None] = mapped_column(String(40))
     # Counts changes to the project's parcels. Delta cursors and cached totals depend on it.
     revision: Mapped[int] = mapped_column(default=0)
+    # The idempotency key of the request that created the project.
+    request_id: Mapped[str | None] = mapped_column(String(MAX_REQUEST_ID_LENGTH))
     created_by: Mapped[int] = mapped_column(ForeignKey("members.id"))
     created_at: Mapped[CreatedAt]
 

@@ -3,7 +3,12 @@ from fastapi import APIRouter
 from skydure.auth.permissions import AdminCaller, TeamCaller
 from skydure.dependencies import RequestSession
 from skydure.projects import access, deletion, service
-from skydure.projects.schemas import ProjectDeletionSummary, ProjectRequest, ProjectResponse
+from skydure.projects.schemas import (
+    ProjectCreationRequest,
+    ProjectDeletionSummary,
+    ProjectRequest,
+    ProjectResponse,
+)
 from skydure.schemas import Id
 
 router = APIRouter(prefix="/projects", tags=["projects"])
@@ -17,7 +22,7 @@ def list_projects(session: RequestSession, caller: TeamCaller) -> list[ProjectRe
 
 @router.post("", status_code=201)
 def create_project(
-    session: RequestSession, caller: AdminCaller, request: ProjectRequest
+    session: RequestSession, caller: AdminCaller, request: ProjectCreationRequest
 ) -> ProjectResponse:
     project = service.create_project(session, caller=caller, request=request)
     return service.build_project_responses(session, [project])[0]

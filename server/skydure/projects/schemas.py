@@ -5,7 +5,7 @@ from pydantic import Field, model_validator
 
 from skydure.dashboard.schemas import Progress
 from skydure.parcels.status import ParcelStatus
-from skydure.projects.models import ImportState
+from skydure.projects.models import MAX_REQUEST_ID_LENGTH, ImportState
 from skydure.schemas import Id, Name, Schema
 
 SprayDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
@@ -23,6 +23,15 @@ class ProjectRequest(Schema):
         if self.end_date < self.start_date:
             raise ValueError(f"endDate={self.end_date} is before startDate={self.start_date}")
         return self
+
+
+class ProjectCreationRequest(ProjectRequest):
+    request_id: str | None = Field(
+        default=None,
+        min_length=1,
+        max_length=MAX_REQUEST_ID_LENGTH,
+        description="The idempotency key. A repeated request updates the first one's project.",
+    )
 
 
 class ProjectResponse(Progress):

@@ -10,11 +10,16 @@ from skydure.messages.models import MessageTemplate
 from skydure.messages.templates import create_default_templates
 from skydure.projects.access import lock_project
 from skydure.projects.models import Project
-from skydure.projects.schemas import ProjectRequest, ProjectResponse
+from skydure.projects.schemas import ProjectCreationRequest, ProjectRequest, ProjectResponse
+from skydure.teams.locks import lock_team
 from skydure.teams.work_teams import get_work_team
 
 
-def create_project(session: Session, *, caller: Caller, request: ProjectRequest) -> Project:
+def create_project(session: Session, *, caller: Caller, request: ProjectCreationRequest) -> Project:
+    lock_team(session, team_id=caller.team_id)
+    key = {"team_id": caller.team_id, "request_id": request.request_id}
+    if request.request_id and (project_id := session.scalar(select(Project.id).filter_by(**key))):
+        return update_project(session, caller=caller, project_id=project_id, request=request)
     validate_work_team(session, caller, request)
     project = Project(**request.model_dump(), team_id=caller.team_id, created_by=caller.member_id)
     session.add(project)

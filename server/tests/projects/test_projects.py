@@ -1,6 +1,9 @@
+from functools import partial
+
 from sqlalchemy import func, select
 
 from skydure.parcels.models import Parcel
+from tests.accounts import run_concurrently
 from tests.factories import build_headers
 
 PROJECT = {"name": "부량면", "season": "2027", "startDate": "2027-08-01", "endDate": "2027-08-31"}
@@ -66,3 +69,29 @@ def test_deletion_removes_only_the_projects_parcels(client, session, factory, ad
     client.delete(f"/projects/{project.id}", headers=build_headers(admin))
 
     assert session.scalar(select(func.count(Parcel.id))) == 1
+
+
+def test_repeated_request_id_creates_one_project_with_the_latest_values(client, admin):
+    first = post_project(client, admin, requestId="r1").json()
+
+    second = post_project(client, admin, requestId="r1", name="죽산면").json()
+
+    projects = client.get("/projects", headers=build_headers(admin)).json()
+    assert second["id"] == first["id"]
+    assert [project["name"] for project in projects] == ["죽산면"]
+
+
+def test_concurrent_requests_with_one_request_id_create_one_project(client, admin):
+    headers = build_headers(admin)
+    post = partial(client.post, "/projects", json=PROJECT | {"requestId": "r1"}, headers=headers)
+
+    responses = run_concurrently(post, post, post)
+
+    assert [response.status_code for response in responses] == [201, 201, 201]
+    assert len(client.get("/projects", headers=headers).json()) == 1
+
+
+def test_request_id_of_another_team_creates_a_project(client, admin, other_admin):
+    other_project = post_project(client, other_admin, requestId="r1").json()
+
+    assert post_project(client, admin, requestId="r1").json()["id"] != other_project["id"]

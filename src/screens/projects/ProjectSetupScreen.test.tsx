@@ -44,6 +44,7 @@ describe('creating', () => {
         startDate: '2027-08-12',
         endDate: '2027-08-18',
         workTeamId: '5',
+        requestId: expect.any(String),
       },
     ]);
   });
@@ -78,6 +79,21 @@ describe('creating', () => {
 
     expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Juksan');
+  });
+
+  it('repeats the request id on a retry, since the project may already exist', async () => {
+    const http = await openSetup();
+    http.on('POST /projects', 'networkError');
+    await fillField('Project name', 'Juksan');
+    await pressButton('Create and import parcels');
+    await screen.findByText(/Cannot reach the server/);
+
+    await pressButton('Create and import parcels');
+
+    await waitFor(() => expect(http.getRequests('POST /projects')).toHaveLength(2));
+    const [first, second] = http.getRequests('POST /projects').map(({ body }) => body.requestId);
+    expect(first).toEqual(expect.any(String));
+    expect(second).toBe(first);
   });
 
   it('asks before discarding the input', async () => {

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -43,10 +44,14 @@ export function useProjectForm(project: Project | undefined): ProjectForm {
     defaultValues: project ? pickFormValues(project) : createDefaultValues(t, adapters.clock.now()),
   });
   const guard = useUnsavedChangesGuard(formState.isDirty);
+  // After a lost response, a retry with the same id finds the project instead of creating another.
+  const [requestId] = useState(() => adapters.idGenerator.generateId());
 
   const mutation = useMutation({
     mutationFn: (values: ProjectFormValues) =>
-      project ? updateProject(api, project.id, values) : createProject(api, values),
+      project
+        ? updateProject(api, project.id, values)
+        : createProject(api, { ...values, requestId }),
     onSuccess: (savedProject) => replaceListedProject(savedProject.id, savedProject),
   });
 

@@ -1,9 +1,17 @@
-import type { Project, ProjectDeletionSummary, ProjectValues } from '../../types/project';
+import type {
+  Project,
+  ProjectCreationRequest,
+  ProjectDeletionSummary,
+  ProjectValues,
+} from '../../types/project';
 import { hasErrorCode } from './apiError';
 import type { ApiClient } from './client';
 
-export async function createProject(api: ApiClient, values: ProjectValues): Promise<Project> {
-  return (await api.post<Project>('/projects', values)).data;
+export async function createProject(
+  api: ApiClient,
+  request: ProjectCreationRequest,
+): Promise<Project> {
+  return (await api.post<Project>('/projects', request)).data;
 }
 
 export async function updateProject(
