@@ -4,7 +4,8 @@ import { postQueueItems } from '../api/sync';
 import { saveReplica } from './eviction';
 import type { MemberData } from './memberData';
 
-// The server accepts 500, but each result carries a parcel and must arrive within the timeout.
+const MAX_BATCH_SIZE = 500;
+// Below the server's limit, because each result carries a parcel and must beat the timeout.
 const BATCH_SIZE = 100;
 const INVALID_REQUEST_STATUSES = [400, 413, 422];
 const MALFORMED_ITEM_RESULT: Omit<SyncResult, 'id'> = {
@@ -21,6 +22,18 @@ function getOutcome({ result, reason, messageAlreadySent }: SyncResult): ItemOut
 function isInvalidRequest(error: unknown): boolean {
   if (!(error instanceof ApiError) || error.body === null) return false;
   return INVALID_REQUEST_STATUSES.some((status) => status === error.status);
+}
+
+/** Extends the batch to the undos of its changes, whose messages a delayed undo could not stop. */
+function selectBatch(pendingEntries: readonly QueueEntry[]): QueueEntry[] {
+  const entries = pendingEntries.slice(0, MAX_BATCH_SIZE);
+  const indexesById = new Map(entries.map(({ item }, index) => [item.id, index]));
+  let length = BATCH_SIZE;
+  entries.forEach(({ item }, index) => {
+    const targetIndex = item.kind === 'undo' ? indexesById.get(item.payload.eventId) : undefined;
+    if (targetIndex !== undefined && targetIndex < length) length = Math.max(length, index + 1);
+  });
+  return entries.slice(0, length);
 }
 
 /** If the server refuses the whole request, halves it until the item at fault is alone. */
@@ -55,7 +68,7 @@ async function storeResultParcels(
 /** Sends the oldest pending items. An item leaves the queue only on its own result. */
 export async function flushQueueBatch(data: MemberData): Promise<{ hasMore: boolean }> {
   const { projectList, queue } = data;
-  const batch = queue.store.getState().pendingEntries.slice(0, BATCH_SIZE);
+  const batch = selectBatch(queue.store.getState().pendingEntries);
   const results = await data.awaitResponse(sendEntries(data, batch));
   const resultsById = new Map(results.map((result) => [result.id, result]));
   const entries = batch.filter(({ item }) => resultsById.has(item.id));

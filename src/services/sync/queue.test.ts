@@ -111,6 +111,24 @@ describe('order', () => {
     const requests = phone.adapters.http.getRequests('POST /sync');
     expect(requests.map(({ body }) => body.length)).toEqual([100, 100, 50]);
   });
+
+  test('a batch never separates a change from its undo, which would let its text go', async () => {
+    const { server, phone } = await startOffline();
+    for (let index = 0; index < 99; index += 1) await phone.actions.saveNote('1', `메모 ${index}`);
+    await phone.advanceStatus('2');
+    await phone.advanceStatus('3');
+    await phone.undoLastChange('2');
+    await phone.undoLastChange('3');
+    phone.adapters.http.on('POST /sync', (request) => {
+      phone.adapters.http.on('POST /sync', 'networkError');
+      return server.handleRequest(request);
+    });
+
+    await phone.setConnected(true);
+
+    const statuses = ['2', '3'].map((id) => server.getRecord(id).parcel.status);
+    expect(statuses).toEqual(['received', 'received']);
+  });
 });
 
 describe('a bad item in the middle of a batch', () => {
