@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '../../adapters/adapters';
+import { hasTeamAccess } from '../../domain/membership';
 import type { Member } from '../../types/session';
 import type { Unsubscribe } from '../../types/subscription';
 import type { ApiClient } from '../api/client';
@@ -30,7 +31,9 @@ export type SyncServiceOptions = {
 const POLL_INTERVAL_MS = 60_000;
 
 function getScopeKey(member: Member | null): string | null {
-  return member && [member.uid, member.teamId, member.role, member.workTeamId].join(':');
+  return (
+    member && [member.uid, member.teamId, member.role, member.workTeamId, member.active].join(':')
+  );
 }
 
 /** Runs one sync engine for the signed-in member, and replaces it when their scope changes. */
@@ -59,11 +62,12 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     const { member } = state;
     if (previous.isRestored && getScopeKey(member) === getScopeKey(previous.member)) return;
     activeEngine?.stop();
+    if (!hasTeamAccess(member)) {
+      cacheMutex
+        .runExclusive(() => removeCaches(adapters.storage))
+        .catch((error: unknown) => adapters.crashReporter.reportError(error));
+    }
     activeEngine = member && startEngine(member);
-    if (member) return;
-    cacheMutex
-      .runExclusive(() => removeCaches(adapters.storage))
-      .catch((error: unknown) => adapters.crashReporter.reportError(error));
   }
 
   function handleNetworkChange(isConnected: boolean): void {

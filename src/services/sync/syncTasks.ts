@@ -1,3 +1,4 @@
+import { hasTeamAccess } from '../../domain/membership';
 import { COMPLETE_PERCENT } from '../../domain/progress';
 import type { Project } from '../../types/project';
 import { fetchDirectory, fetchProjects } from '../api/sync';
@@ -31,7 +32,7 @@ export function createSyncTasks(
   const pulledProjectIds = new Set<string>();
 
   function requestTask(task: SyncTask): Promise<void> {
-    if (member.teamId === null) return Promise.resolve();
+    if (!hasTeamAccess(member)) return Promise.resolve();
     return scheduler.requestTask({ ...task, run: () => data.open().then(task.run) });
   }
 
