@@ -9,6 +9,7 @@ export type SyncState = SyncStatus &
     pendingCount: number;
     issueCount: number;
     syncNow(): Promise<void>;
+    discardPending(): Promise<void>;
     dismissIssue(itemId: string): Promise<void>;
     dismissStorageFull(): void;
   };
@@ -22,6 +23,10 @@ export function useSyncState(): SyncState {
     pendingCount: queueState.pendingEntries.length,
     issueCount: queueState.issueEntries.length + queueState.unreadableIds.length,
     syncNow: syncAll,
+    discardPending() {
+      data.statusStore.setState({ flushError: null });
+      return data.queue.discardPending();
+    },
     dismissIssue: data.queue.dismiss,
     dismissStorageFull: () => data.statusStore.setState({ isStorageFull: false }),
   };

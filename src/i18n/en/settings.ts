@@ -25,6 +25,15 @@ export const settings: Catalog<typeof source> = {
     offline: 'The server cannot be reached. Sync resumes by itself when it can.',
     showMore: 'Show more ({{count, number}} left)',
   },
+  discard: {
+    notice:
+      'Collaborators cannot change parcels. These changes are sent if an admin restores your role.',
+    action: 'Discard unsent changes',
+    title: 'Discard the unsent changes?',
+    message: 'They exist only on this phone. Tell your manager about any work you have done first.',
+    confirm: 'Discard {{count, number}} changes',
+    confirm_one: 'Discard 1 change',
+  },
   changes: { undo: 'Undo', note: 'Note: {{note}}', noteRemoved: 'Note removed' },
   issues: {
     title: 'Needs your attention ({{count, number}})',

@@ -18,6 +18,13 @@ export const settings = {
     offline: '지금은 서버에 연결할 수 없습니다. 연결되면 자동으로 동기화합니다.',
     showMore: '더 보기 ({{count, number}}건 남음)',
   },
+  discard: {
+    notice: '협력업체는 필지를 바꿀 수 없습니다. 관리자가 역할을 되돌리면 아래 변경을 보냅니다.',
+    action: '보내지 못한 변경 삭제',
+    title: '보내지 못한 변경을 삭제할까요?',
+    message: '이 기기에만 있는 내용입니다. 이미 한 작업은 먼저 관리자에게 알려 주세요.',
+    confirm: '{{count, number}}건 삭제',
+  },
   changes: { undo: '되돌리기', note: '메모: {{note}}', noteRemoved: '메모 삭제' },
   issues: {
     title: '확인이 필요한 변경 {{count, number}}건',

@@ -57,6 +57,28 @@ test('says why the server refused the sync', async () => {
   expect(screen.getByText(/You are not allowed to do this/)).toBeOnTheScreen();
 });
 
+test('an operator cannot discard pending changes', async () => {
+  const { phone } = await startWithPendingChanges(1);
+
+  await openSettings(phone);
+
+  expect(screen.queryByText('Discard unsent changes')).toBeNull();
+});
+
+test('a member who became a collaborator can discard the unsendable changes', async () => {
+  const { server, phone } = await startWithPendingChanges(2);
+  server.addMember({ uid: '2', role: 'collaborator', workTeamId: null });
+  await phone.setConnected(true);
+  await openSettings(phone);
+
+  await pressButton('Discard unsent changes');
+  await pressButton('Discard 2 changes');
+
+  expect(await screen.findByText('All changes are sent')).toBeOnTheScreen();
+  expect(screen.queryByText(/You are not allowed to do this/)).toBeNull();
+  expect(phone.listStorageKeys('queue:')).toEqual([]);
+});
+
 test('shows a rejected note with its text and reason until it is dismissed', async () => {
   const { server, phone } = await startWithPendingChanges(0);
   await phone.actions.saveNote('1', '북쪽에 전깃줄 {{count}} $t(title)');

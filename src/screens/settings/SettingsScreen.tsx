@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { RootScreenProps } from '../../navigation/routes';
 import { AccountGroup } from './AccountGroup';
+import { DiscardPendingNotice } from './DiscardPendingNotice';
 import { DisplayGroup } from './DisplayGroup';
 import { IssueGroup } from './IssueGroup';
 import { PendingGroup } from './PendingGroup';
@@ -17,7 +18,8 @@ import { useSettingsScreen } from './useSettingsScreen';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { sync, appVersion, errorMessage, isSyncingNow, syncNow } = useSettingsScreen();
+  const { sync, appVersion, errorMessage, isSyncingNow, syncNow, canDiscardPending } =
+    useSettingsScreen();
   const summary = (
     <SyncSummaryCard pendingCount={sync.pendingCount} lastSyncAtMs={sync.lastSyncAtMs} />
   );
@@ -45,6 +47,9 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           unreadableIds={sync.unreadableIds}
           onDismiss={sync.dismissIssue}
         />
+      )}
+      {canDiscardPending && (
+        <DiscardPendingNotice count={sync.pendingCount} onDiscard={sync.discardPending} />
       )}
       {sync.pendingCount > 0 && <PendingGroup entries={sync.pendingEntries} />}
       <DisplayGroup />

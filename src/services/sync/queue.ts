@@ -24,6 +24,8 @@ export type Queue = {
   /** Takes entries out of `pendingEntries` at once, and resolves when storage has followed. */
   settle(outcomesByItemId: ReadonlyMap<string, ItemOutcome>): Promise<void>;
   dismiss(itemId: string): Promise<void>;
+  /** Only for a member whose role cannot send changes. */
+  discardPending(): Promise<void>;
   /** Discards every entry, sent or not. Only for a member whose account has been deleted. */
   clear(): Promise<void>;
 };
@@ -122,6 +124,12 @@ export function createQueue(
         unreadableIds: unreadableIds.filter((id) => id !== itemId),
       });
       await queueStorage.removeEntries([itemId]).catch(reportError);
+    },
+
+    async discardPending() {
+      const itemIds = store.getState().pendingEntries.map(({ item }) => item.id);
+      publishEntries([]);
+      await queueStorage.removeEntries(itemIds).catch(reportError);
     },
 
     async clear() {
