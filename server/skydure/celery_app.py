@@ -1,8 +1,9 @@
 """The Celery application. MySQL is the queue of record; a task only says where to look."""
 
+from datetime import timedelta
 from typing import Any
 
-from celery import Celery, signals
+from celery import Celery, Task, signals
 
 from skydure.logs import configure_logging
 from skydure.redis_client import REDIS_TIMEOUT_SECONDS
@@ -38,6 +39,16 @@ def build_celery_config() -> dict[str, Any]:
 
 celery_app = Celery("skydure")
 celery_app.add_defaults(build_celery_config)
+
+
+def schedule_task(task: "Task[[], None]", interval: timedelta) -> None:
+    """Adds task to beat's schedule. A run that no worker has started within interval is dropped."""
+    seconds = interval.total_seconds()
+
+    def add_to_schedule(sender: Celery, **_: object) -> None:
+        sender.add_periodic_task(seconds, task.s(), expires=seconds)
+
+    celery_app.on_after_finalize.connect(add_to_schedule, weak=False)
 
 
 @signals.setup_logging.connect

@@ -1,13 +1,14 @@
-from celery import Celery
+from datetime import timedelta
+
 from sqlalchemy import delete
 
 from skydure.auth.models import PasswordReset, RefreshTokenChain
-from skydure.celery_app import celery_app
+from skydure.celery_app import celery_app, schedule_task
 from skydure.clock import get_current_time
 from skydure.database import open_transaction
 from skydure.mail.models import OutgoingMail
 
-CLEANUP_INTERVAL_SECONDS = 3600
+CLEANUP_INTERVAL = timedelta(hours=1)
 
 
 @celery_app.task
@@ -22,8 +23,4 @@ def delete_expired_rows() -> None:
             session.execute(statement)
 
 
-@celery_app.on_after_finalize.connect
-def schedule_cleanup(sender: Celery, **_: object) -> None:
-    sender.add_periodic_task(
-        CLEANUP_INTERVAL_SECONDS, delete_expired_rows.s(), expires=CLEANUP_INTERVAL_SECONDS
-    )
+schedule_task(delete_expired_rows, CLEANUP_INTERVAL)

@@ -1,9 +1,8 @@
 from datetime import timedelta
 
-from celery import Celery
 from sqlalchemy import select
 
-from skydure.celery_app import celery_app
+from skydure.celery_app import celery_app, schedule_task
 from skydure.clock import get_current_time
 from skydure.database import open_transaction
 from skydure.imports.file_store import delete_job_files, list_stored_job_ids
@@ -21,7 +20,7 @@ def process_import_job(job_id: int) -> None:
     process_job(job_id)
 
 
-@celery_app.task(expires=RESUME_INTERVAL.total_seconds())
+@celery_app.task
 def resume_import_jobs() -> None:
     """Covers a lost notification and a killed worker. A job that is running ignores it."""
     with open_transaction() as session:
@@ -35,7 +34,7 @@ def resume_import_jobs() -> None:
         process_import_job.apply_async((job_id,), expires=CLEANUP_INTERVAL.total_seconds())
 
 
-@celery_app.task(expires=CLEANUP_INTERVAL.total_seconds())
+@celery_app.task
 def delete_orphaned_import_files() -> None:
     """Covers deleted projects, and processes that died between a commit and their cleanup."""
     stored_ids = list_stored_job_ids(modified_before=get_current_time() - CLEANUP_INTERVAL)
@@ -47,7 +46,5 @@ def delete_orphaned_import_files() -> None:
         delete_job_files(job_id)
 
 
-@celery_app.on_after_finalize.connect
-def schedule_import_tasks(sender: Celery, **_: object) -> None:
-    sender.add_periodic_task(RESUME_INTERVAL.total_seconds(), resume_import_jobs.s())
-    sender.add_periodic_task(CLEANUP_INTERVAL.total_seconds(), delete_orphaned_import_files.s())
+schedule_task(resume_import_jobs, RESUME_INTERVAL)
+schedule_task(delete_orphaned_import_files, CLEANUP_INTERVAL)

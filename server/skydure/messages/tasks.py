@@ -1,16 +1,17 @@
+from datetime import timedelta
 from functools import partial
 from typing import Any
 
-from celery import Celery, bootsteps
+from celery import bootsteps
 
-from skydure.celery_app import MESSAGES_QUEUE, celery_app
+from skydure.celery_app import MESSAGES_QUEUE, celery_app, schedule_task
 from skydure.database import open_transaction
 from skydure.messages.expiry import expire_old_records
 from skydure.messages.gateway.runner import GatewayRunner
 from skydure.messages.gateway.smpp import SmppGateway
 from skydure.messages.settings import SmppSettings
 
-EXPIRY_INTERVAL_SECONDS = 60
+EXPIRY_INTERVAL = timedelta(minutes=1)
 
 
 def create_gateway_runner(settings: SmppSettings) -> GatewayRunner:
@@ -39,11 +40,5 @@ def expire_messages() -> None:
         expire_old_records(session)
 
 
-@celery_app.on_after_finalize.connect
-def schedule_expiry(sender: Celery, **_: object) -> None:
-    sender.add_periodic_task(
-        EXPIRY_INTERVAL_SECONDS, expire_messages.s(), expires=EXPIRY_INTERVAL_SECONDS
-    )
-
-
+schedule_task(expire_messages, EXPIRY_INTERVAL)
 celery_app.steps["worker"].add(GatewayStep)
