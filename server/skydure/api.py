@@ -28,7 +28,7 @@ from skydure.sync.router import router as sync_router
 from skydure.teams.router import router as teams_router
 
 # The import route sets its own, larger limit.
-MAX_BODY_BYTES = 4 * 1024 * 1024
+MAX_REQUEST_BODY_BYTES = 4 * 1024 * 1024
 GZIP_LEVEL = 3
 
 ROUTERS = (
@@ -72,7 +72,7 @@ def build_api() -> FastAPI:
 def create_app() -> FastAPI:
     configure_logging()
     app = build_api()
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(

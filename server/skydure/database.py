@@ -43,6 +43,12 @@ def open_transaction() -> Iterator[Session]:
             logger.warning("after_commit_call_failed", error=repr(error))
 
 
+def begin_snapshot(session: Session) -> None:
+    """Commits, and starts a transaction whose reads all see the same snapshot."""
+    session.commit()
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def run_after_commit(
     session: Session, function: Callable[..., object], *arguments: Hashable
 ) -> None:

@@ -17,8 +17,8 @@ from skydure.database import get_engine
 from skydure.models import metadata
 from skydure.redis_client import get_redis
 from tests.factories import Factory
+from tests.processes import SERVER_DIRECTORY
 
-SERVER_DIRECTORY = Path(__file__).parents[1]
 RUN_NAME = f"skydure_test_{secrets.token_hex(4)}"
 MYSQL_URL = make_url(os.environ.get("MYSQL_URL", "mysql+pymysql://root@127.0.0.1:3306"))
 

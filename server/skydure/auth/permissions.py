@@ -13,6 +13,10 @@ from skydure.dependencies import RequestSession
 from skydure.errors import ForbiddenError, UnauthorizedError
 from skydure.teams.models import Member, Role
 
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
 
 @dataclass(frozen=True)
 class Caller:
@@ -43,12 +47,7 @@ def build_caller(member: Member) -> Caller:
     return Caller(member.id, member.team_id, member.role, member.work_team_id)
 
 
-def require_member(
-    session: RequestSession,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> Member:
+def require_member(session: RequestSession, credentials: BearerCredentials) -> Member:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token.")
     return authenticate_member(session, credentials.credentials)

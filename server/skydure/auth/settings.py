@@ -15,7 +15,7 @@ RateLimit = Annotated[
 class AuthSettings(EnvironmentSettings):
     password_hash_rounds: int = Field(default=12, ge=4, le=16)
 
-    # A carrier NAT puts a whole crew behind one IP address, so these three are high.
+    # A carrier NAT puts a whole team behind one IP address, so these three are high.
     rate_limit_sign_in_per_ip: RateLimit = limits.parse("600/10 minutes")
     rate_limit_sign_up_per_ip: RateLimit = limits.parse("200/hour")
     rate_limit_reset_per_ip: RateLimit = limits.parse("300/hour")

@@ -9,8 +9,8 @@ from skydure.imports.plan import ImportPlan, Outcome, PlannedParcel, build_plan
 from skydure.imports.schemas import ColumnMap, ImportDiff
 from skydure.imports.staging import load_content
 from skydure.imports.upsert import upsert_parcels
-from skydure.messages.models import MessageTemplate
 from skydure.messages.outgoing import refresh_unsent_messages
+from skydure.messages.templates import is_template_enabled
 from skydure.parcels.events import record_events
 from skydure.parcels.history import Event
 from skydure.parcels.models import Parcel
@@ -37,14 +37,9 @@ def apply_job(session: Session, project: Project, job: ImportJob) -> ImportDiff:
         remove_parcels(session, project, removed_ids)
         if not plan.is_first_import:
             refresh_unsent_messages(session, project=project)
-        if is_received_template_enabled(session, project.id):
+        if is_template_enabled(session, project_id=project.id, status=ParcelStatus.RECEIVED):
             record_received_events(session, project, job, added)
     return plan.summarize_diff()
-
-
-def is_received_template_enabled(session: Session, project_id: int) -> bool:
-    template = session.get(MessageTemplate, (project_id, ParcelStatus.RECEIVED))
-    return template is not None and template.enabled
 
 
 def remember_imported_phones(session: Session, plan: ImportPlan) -> None:

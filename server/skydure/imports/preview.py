@@ -10,7 +10,7 @@ from skydure.imports.crs import validate_crs
 from skydure.imports.details import build_details
 from skydure.imports.file_store import JobFile, create_file, get_file_path
 from skydure.imports.geometry import build_geometries
-from skydure.imports.jobs import find_latest_job
+from skydure.imports.jobs import find_latest_job, read_report
 from skydure.imports.models import ImportJob, JobState
 from skydure.imports.plan import build_plan
 from skydure.imports.rings import read_rings
@@ -68,7 +68,7 @@ def choose_column_map(session: Session, job: ImportJob, table: AttributeTable) -
     previous_job = find_latest_job(session, job.project_id, ImportJob.state == JobState.CONFIRMED)
     if previous_job is None:
         return suggest_column_map(table)
-    previous_columns = ImportReport.model_validate(previous_job.report).columns
+    previous_columns = read_report(previous_job).columns
     previous_map = ColumnMap.model_validate(previous_job.column_map)
     return reuse_column_map(table, previous_map, previous_columns)
 

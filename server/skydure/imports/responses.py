@@ -6,7 +6,6 @@ from contextlib import contextmanager
 import orjson
 from sqlalchemy.orm import Session
 
-from skydure.imports.confirmation import is_received_template_enabled
 from skydure.imports.errors import ImportOutdatedError
 from skydure.imports.file_store import JobFile, get_file_path
 from skydure.imports.jobs import read_report
@@ -14,11 +13,15 @@ from skydure.imports.models import ImportJob, JobState
 from skydure.imports.schemas import ImportJobResponse
 from skydure.imports.service import require_state
 from skydure.imports.staging import load_content
+from skydure.messages.templates import is_template_enabled
+from skydure.parcels.status import ParcelStatus
 
 
 def build_job_response(session: Session, job: ImportJob) -> ImportJobResponse:
     report = read_report(job)
-    sends_messages = is_received_template_enabled(session, job.project_id)
+    sends_messages = is_template_enabled(
+        session, project_id=job.project_id, status=ParcelStatus.RECEIVED
+    )
     return ImportJobResponse(
         **dict(report),
         id=job.id,

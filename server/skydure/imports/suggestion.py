@@ -13,7 +13,7 @@ KEY_NAMES = re.compile(r"PNU|고유번|필지번|필지코|PARCEL", re.IGNORECAS
 LOT_NAMES = re.compile(r"JIBUN|지번|번지|^LNM$|^LOT", re.IGNORECASE)
 SERIAL_NAMES = re.compile(r"^(?:NO|ID|번호|연번|순번|관리번호?)$", re.IGNORECASE)
 VILLAGE_NAMES = re.compile(r"^(?:리|RI)$|리명|리동|동리|법정[동리]|마을|VILLAGE", re.IGNORECASE)
-# In order of preference: the text goes to whoever farms the parcel.
+# In order of preference: the message goes to whoever cultivates the parcel.
 OWNER_NAMES = (
     re.compile(r"경작[자인]|농가|신청[인자]|농업인|경영주|FARMER", re.IGNORECASE),
     re.compile(r"성명|이름|소유[자주]|OWNER|^NAME$", re.IGNORECASE),

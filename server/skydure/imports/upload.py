@@ -9,10 +9,9 @@ from dataclasses import dataclass
 from typing import IO, Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from starlette.datastructures import UploadFile
 
-from skydure.auth.permissions import Caller, build_caller, require_member
+from skydure.auth.permissions import BearerCredentials, Caller, build_caller, require_member
 from skydure.database import open_transaction
 from skydure.errors import ForbiddenError, InvalidRequestError
 from skydure.imports.errors import UploadTooLargeError
@@ -46,12 +45,7 @@ class Upload:
     stream: IO[bytes]
 
 
-def authorize_upload(
-    project_id: Id,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> Caller:
+def authorize_upload(project_id: Id, credentials: BearerCredentials) -> Caller:
     with open_transaction() as session:
         caller = build_caller(require_member(session, credentials))
         if caller.role is not Role.ADMIN:

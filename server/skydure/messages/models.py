@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from skydure.columns import TABLE_OPTIONS, Base, CreatedAt
-from skydure.parcels.models import MAX_ATTRIBUTE_LENGTH
+from skydure.parcels.models import MAX_ATTRIBUTE_LENGTH, MAX_EVENT_ID_LENGTH, PHONE_LENGTH
 from skydure.parcels.status import ParcelStatus
 
 MAX_BODY_BYTES = 2000
@@ -70,7 +70,7 @@ class OutgoingMessage(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     project_id: Mapped[int] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
     parcel_id: Mapped[int]
-    event_id: Mapped[str] = mapped_column(String(64))
+    event_id: Mapped[str] = mapped_column(String(MAX_EVENT_ID_LENGTH))
     status: Mapped[ParcelStatus]
     occurred_at: Mapped[datetime]
     # A copy, because a later edit of the template can describe a different spray day.
@@ -85,7 +85,7 @@ class OutgoingMessage(Base):
     attempts: Mapped[int] = mapped_column(server_default="0")
     # Committed before the write to the gateway. A queued message that has it is in flight.
     submitted_at: Mapped[datetime | None]
-    to_phone: Mapped[str | None] = mapped_column(String(13))
+    to_phone: Mapped[str | None] = mapped_column(String(PHONE_LENGTH))
     owner_name: Mapped[str | None] = mapped_column(String(MAX_ATTRIBUTE_LENGTH))
     body: Mapped[str | None] = mapped_column(String(MAX_BODY_BYTES))
     provider_id: Mapped[str | None] = mapped_column(String(MAX_PROVIDER_ID_LENGTH))

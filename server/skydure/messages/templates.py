@@ -41,6 +41,11 @@ def create_default_templates(session: Session, *, project_id: int) -> None:
     )
 
 
+def is_template_enabled(session: Session, *, project_id: int, status: ParcelStatus) -> bool:
+    template = session.get(MessageTemplate, (project_id, status))
+    return template is not None and template.enabled
+
+
 def build_template_response(template: MessageTemplate) -> TemplateResponse:
     return TemplateResponse(
         status=template.status,

@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
 from skydure.clock import get_current_time
-from skydure.messages.models import MessageTemplate
 from skydure.messages.outgoing import cancel_messages_above
+from skydure.messages.templates import is_template_enabled
 from skydure.parcels.errors import DuplicateIdError
 from skydure.parcels.events import record_bulk_events
 from skydure.parcels.models import Parcel, StatusEvent
@@ -42,8 +42,8 @@ def preview_status_change(
             is_selected, build_moving_condition(request)
         )
     ).one()
-    template = session.get_one(MessageTemplate, (project.id, request.to_status))
-    creates_messages = template.enabled and request.direction is Direction.FORWARD
+    is_enabled = is_template_enabled(session, project_id=project.id, status=request.to_status)
+    creates_messages = is_enabled and request.direction is Direction.FORWARD
     return StatusChangePreview(
         changed_count=changed_count,
         skipped_count=len(parcel_ids) - changed_count,

@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
+from skydure.database import begin_snapshot
 from skydure.parcels.cursor import (
     Cursor,
     build_end_cursor,
@@ -22,7 +23,6 @@ from skydure.parcels.models import REVISION_INDEX_NAME, FormerAssignment, Parcel
 from skydure.parcels.scope import build_parcel_scope, build_visible_condition, list_holder_ids
 from skydure.parcels.serialization import (
     JsonObject,
-    begin_snapshot,
     load_parcels,
 )
 from skydure.projects.access import get_project

@@ -11,6 +11,8 @@ from skydure.parcels.status import ParcelStatus
 MAX_PARCEL_NO_LENGTH = 100
 MAX_ATTRIBUTE_LENGTH = 255
 MAX_NOTE_LENGTH = 1000
+# +8210 and eight digits.
+PHONE_LENGTH = 13
 MAX_EVENT_ID_LENGTH = 64
 REVISION_INDEX_NAME = "ix_parcels_revision"
 SOURCE_CRS = "EPSG:5174"
@@ -38,9 +40,9 @@ class Parcel(Base):
     display_label: Mapped[str] = mapped_column(String(MAX_ATTRIBUTE_LENGTH))
     crop: Mapped[str | None] = mapped_column(String(MAX_ATTRIBUTE_LENGTH))
     owner_name: Mapped[str] = mapped_column(String(MAX_ATTRIBUTE_LENGTH))
-    owner_phone: Mapped[str | None] = mapped_column(String(13))
+    owner_phone: Mapped[str | None] = mapped_column(String(PHONE_LENGTH))
     # The last number that a file gave. It differs from owner_phone after an admin's correction.
-    imported_phone: Mapped[str | None] = mapped_column(String(13))
+    imported_phone: Mapped[str | None] = mapped_column(String(PHONE_LENGTH))
     area_m2: Mapped[Decimal]
     # GeoJSON text in WGS84. It passes through to clients without being parsed.
     geometry: Mapped[str] = mapped_column(MEDIUMTEXT, deferred=True)

@@ -47,12 +47,6 @@ class ParcelRow(NamedTuple):
 SELECT_PARCEL_ROWS = select(*(getattr(Parcel, name) for name in ParcelRow._fields))
 
 
-def begin_snapshot(session: Session) -> None:
-    """Commits, and starts a transaction in which parcels and their histories are consistent."""
-    session.commit()
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-
-
 def load_parcels(
     session: Session, *conditions: ColumnElement[bool], caller: Caller
 ) -> list[JsonObject]:

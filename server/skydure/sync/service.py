@@ -7,13 +7,13 @@ from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
 from skydure.clock import get_current_time
+from skydure.database import begin_snapshot
 from skydure.parcels.events import load_histories
 from skydure.parcels.locking import lock_projects
 from skydure.parcels.models import Parcel
 from skydure.parcels.scope import build_visible_condition
 from skydure.parcels.serialization import (
     JsonObject,
-    begin_snapshot,
     load_parcels,
 )
 from skydure.sync.authorization import select_writable_ids

@@ -18,7 +18,7 @@ from tests.support import load_vectors
 
 
 @pytest.mark.parametrize("vector", load_vectors("passwordPolicy"), ids=lambda case: case["name"])
-def test_password_policy_vector(vector):
+def test_password_policy_matches_vector(vector):
     password = unicodedata.normalize("NFC", vector["password"])
 
     assert list_policy_violations(password, vector["email"]) == vector["violations"]

@@ -66,7 +66,7 @@ SUGGESTIONS = {
 
 
 @pytest.mark.parametrize("kind", SUGGESTIONS)
-def test_suggestion(importer, kind):
+def test_columns_are_suggested_from_names_and_values(importer, kind):
     columns, expected = SUGGESTIONS[kind]
 
     job = importer.preview_zip(build_table_zip(columns))

@@ -145,7 +145,7 @@ def test_more_than_two_million_vertices_are_too_many(importer):
 
 
 @pytest.mark.parametrize(("entry_count", "expected"), [(1_000, None), (1_001, "archiveTooLarge")])
-def test_entry_limit(importer, entry_count, expected):
+def test_entry_limit_is_1000(importer, entry_count, expected):
     extra_entries = {f"{index}.txt": b"" for index in range(entry_count - len(LAYER))}
 
     job = importer.preview_zip(zip_entries(name_entries(LAYER) | extra_entries))

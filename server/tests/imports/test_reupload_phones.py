@@ -35,7 +35,9 @@ def correct_phone(importer, parcel):
         ("", "", None, ["phoneDropped"]),
     ],
 )
-def test_number_after_a_reupload(importer, owner, phone, expected_phone, expected_warnings):
+def test_reupload_replaces_or_keeps_the_number(
+    importer, owner, phone, expected_phone, expected_warnings
+):
     job = importer.preview_zip(build_row_zip(owner, phone))
     warnings = [warning["reason"] for warning in importer.get_details(job)["warnings"]]
 
@@ -63,7 +65,9 @@ def test_unmapped_phone_column_keeps_the_number_for_the_same_owner_only(importer
         ("한명희", SECOND, SECOND),
     ],
 )
-def test_number_after_a_correction(importer, parcel, is_after_preview, owner, phone, expected):
+def test_correction_stands_until_the_file_changes(
+    importer, parcel, is_after_preview, owner, phone, expected
+):
     if not is_after_preview:
         correct_phone(importer, parcel)
     job = importer.preview_zip(build_row_zip(owner, phone))

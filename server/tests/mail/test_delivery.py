@@ -62,7 +62,7 @@ def test_code_is_erased_after_delivery(session, start_sink, invitation):
 def test_concurrent_workers_send_each_mail_once(client, admin, start_sink):
     sink = start_sink()
     for index in range(6):
-        send_invitation(client, admin, email=f"pilot{index}@example.com")
+        send_invitation(client, admin, email=f"operator{index}@example.com")
 
     run_concurrently(*[deliver_due_mails] * 3)
 

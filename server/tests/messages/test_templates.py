@@ -15,7 +15,7 @@ def parametrize_vectors(group_name):
 
 
 @parametrize_vectors("byteCounts")
-def test_byte_count(vector):
+def test_byte_count_matches_vector(vector):
     assert count_bytes(vector["body"]) == vector["expected"]
 
 
@@ -34,7 +34,7 @@ def test_byte_count_is_the_length_that_the_carrier_receives(vector):
 
 
 @parametrize_vectors("renderings")
-def test_rendering(vector):
+def test_rendered_body_matches_vector(vector):
     values = vector["values"]
     parsed = {
         "status": ParcelStatus(values["status"]),
