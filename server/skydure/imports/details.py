@@ -15,6 +15,7 @@ from skydure.imports.schemas import (
 from skydure.parcels.phones import mask_phone_like_values
 
 LEADING_DIGIT_PATTERN = re.compile(r"\d(?=(?:\D*\d){4})")
+MASKED_NUMBER_PATTERN = re.compile(r"\D*\d+-\*+-\d+\D*")
 MAX_VALUE_LENGTH = 40
 
 
@@ -58,6 +59,7 @@ def build_warning(planned: PlannedParcel, column_map: ColumnMap) -> RowWarning |
 
 
 def mask_phone_cell(text: str) -> str:
-    """A cell that is too mistyped to look like a number keeps only its last four digits."""
+    """A cell with a mistyped number, or with several, keeps only its last four digits."""
     masked_text = mask_phone_like_values(text)
-    return LEADING_DIGIT_PATTERN.sub("*", text) if masked_text == text else masked_text
+    is_one_number = masked_text != text and MASKED_NUMBER_PATTERN.fullmatch(masked_text)
+    return masked_text if is_one_number else LEADING_DIGIT_PATTERN.sub("*", text)
