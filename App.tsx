@@ -5,8 +5,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Adapters } from './src/adapters/adapters';
-import { AppProvider } from './src/components/AppProvider';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { AppProvider } from './src/components/root/AppProvider';
+import { ErrorBoundary } from './src/components/root/ErrorBoundary';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createAppContext } from './src/stores/createAppContext';
 import { startAppContext } from './src/stores/startAppContext';

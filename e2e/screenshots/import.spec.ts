@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { createZip, importParcels } from '../../dev/client/projects';
-import { createImportJob, REUPLOAD_DETAILS, REUPLOAD_JOB } from '../../src/testing/importFixtures';
+import {
+  createImportJob,
+  REUPLOAD_DETAILS,
+  REUPLOAD_JOB,
+} from '../../src/screens/import/testing/importFixtures';
 import type { ImportErrorCode, ImportJob } from '../../src/types/import';
 import { test } from '../support/fixtures';
 import { ImportPage } from '../support/import';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStableCallback } from '../hooks/useStableCallback';
 import { useFormatters } from '../i18n/useFormatters';
 import { useAppContext } from '../stores/useAppContext';
-import { useStableCallback } from '../stores/useStableCallback';
 import { useTheme } from '../theme';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';

@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 
-import { AppProvider } from '../components/AppProvider';
+import { AppProvider } from '../components/root/AppProvider';
 import { AppNavigator } from '../navigation/AppNavigator';
 import type { RootStackParamList } from '../navigation/routes';
 import { createTestApp, type TestApp, type TestAppOptions } from './createTestApp';

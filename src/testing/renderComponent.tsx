@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppProvider } from '../components/AppProvider';
+import { AppProvider } from '../components/root/AppProvider';
 import { MemberContext } from '../stores/useSession';
 import { createTestApp, type TestApp, type TestAppOptions } from './createTestApp';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, useStyles, useTheme } from '../../theme';
 import { Icon } from '../Icon';
-import { PendingDot } from '../PendingDot';
+import { PendingDot } from '../project/PendingDot';
 import { STATUS_ICONS } from '../StatusBadge';
 import { Text } from '../Text';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useStyles } from '../../theme';
-import { PendingDot } from '../PendingDot';
+import { PendingDot } from '../project/PendingDot';
 import { Text } from '../Text';
 
 type ShapeAnnotationProps = { shapeId: string; label?: string; isPending: boolean };

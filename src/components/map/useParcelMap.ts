@@ -13,9 +13,9 @@ import {
 } from '../../domain/geometry/shapeIndex';
 import { getViewportBounds, toPosition } from '../../domain/geometry/viewport';
 import { scheduleTask } from '../../domain/incrementalTask';
-import { useHeldValue } from '../../stores/useHeldValue';
-import { useIncrementalResult } from '../../stores/useIncrementalResult';
-import { useStableCallback } from '../../stores/useStableCallback';
+import { useHeldValue } from '../../hooks/useHeldValue';
+import { useIncrementalResult } from '../../hooks/useIncrementalResult';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { Bounds, LatLng, MapShape, Point } from '../../types/geometry';
 import type { GetShapeState, ShapeState } from './shapeState';
 import { useClusterLayer } from './useClusterLayer';

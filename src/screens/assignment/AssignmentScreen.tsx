@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
-import { NoParcelsState } from '../../components/NoParcelsState';
+import { NoParcelsState } from '../../components/project/NoParcelsState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useProject } from '../../stores/useProjects';

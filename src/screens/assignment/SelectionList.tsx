@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonCards } from '../../components/SkeletonCards';
 import { EMPTY_FILTER } from '../../domain/assignment';
-import { useParcelSearch } from '../../stores/useParcelSearch';
+import { useParcelSearch } from '../../hooks/useParcelSearch';
 import { createStyles, useStyles } from '../../theme';
 import { SelectionRow } from './SelectionRow';
 import type { AssignmentModel } from './useAssignment';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { createStyles, useStyles } from '../../theme';
+import { Logo } from './Logo';
 
 // Below this height the logo sits beside the name, so that the whole form fits.
 const MIN_STACKED_WINDOW_HEIGHT = 760;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SegmentedStatusBar } from '../../components/SegmentedStatusBar';
+import { SegmentedStatusBar } from '../../components/project/SegmentedStatusBar';
 import { Text } from '../../components/Text';
 import { mapStatuses } from '../../domain/status';
 import { useFormatters } from '../../i18n/useFormatters';

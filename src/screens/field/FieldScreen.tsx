@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { NoParcelsState } from '../../components/NoParcelsState';
 import { Notice } from '../../components/Notice';
-import { ProjectHeader } from '../../components/ProjectHeader';
+import { NoParcelsState } from '../../components/project/NoParcelsState';
+import { ProjectHeader } from '../../components/project/ProjectHeader';
+import { SyncBanner } from '../../components/project/SyncBanner';
 import { Screen } from '../../components/Screen';
-import { SyncBanner } from '../../components/SyncBanner';
 import { useMember } from '../../stores/useSession';
 import { createStyles, useStyles } from '../../theme';
 import { NoneAssignedState } from './NoneAssignedState';

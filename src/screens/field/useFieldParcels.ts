@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { isOwnParcel } from '../../domain/status';
+import { useHeldValue } from '../../hooks/useHeldValue';
 import type { ProjectParcelsState } from '../../services/sync/projectParcels';
-import { useHeldValue } from '../../stores/useHeldValue';
 import { useProjectParcels } from '../../stores/useParcels';
 import { useMember } from '../../stores/useSession';
 import type { DisplayedParcel, Progress } from '../../types/parcel';

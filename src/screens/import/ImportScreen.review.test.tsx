@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
-import { createImportJob, REUPLOAD_DETAILS, REUPLOAD_JOB } from '../../testing/importFixtures';
-import { expectText, openImport, pressControl } from '../../testing/importServer';
 import type { ImportDetails, ImportJob } from '../../types/import';
+import { createImportJob, REUPLOAD_DETAILS, REUPLOAD_JOB } from './testing/importFixtures';
+import { expectText, openImport, pressControl } from './testing/openImport';
 
 async function openPreview(job: ImportJob, details?: ImportDetails) {
   const context = await openImport(job, details);

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { importFailures } from '../../i18n/en/importFailures';
-import { createImportJob } from '../../testing/importFixtures';
-import { expectText, openImport, pressControl } from '../../testing/importServer';
 import type { ImportErrorCode } from '../../types/import';
+import { createImportJob } from './testing/importFixtures';
+import { expectText, openImport, pressControl } from './testing/openImport';
 
 const PROCESSING_JOB = createImportJob({ state: 'processing', columnMap: null, diff: null });
 

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { OwnerPhoneSheet } from '../../components/OwnerPhoneSheet';
+import { OwnerPhoneSheet } from '../../components/ownerPhone/OwnerPhoneSheet';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';

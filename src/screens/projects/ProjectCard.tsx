@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { SegmentedStatusBar } from '../../components/SegmentedStatusBar';
+import { SegmentedStatusBar } from '../../components/project/SegmentedStatusBar';
 import { Text } from '../../components/Text';
 import { mapStatuses } from '../../domain/status';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -5,8 +5,8 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
+import { SyncBanner } from '../../components/project/SyncBanner';
 import { SkeletonCards } from '../../components/SkeletonCards';
-import { SyncBanner } from '../../components/SyncBanner';
 import { ProjectCard } from './ProjectCard';
 import type { ProjectListModel } from './useProjectList';
 

@@ -4,7 +4,7 @@ import { Animated, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '../../../components/Icon';
-import { PendingDot } from '../../../components/PendingDot';
+import { PendingDot } from '../../../components/project/PendingDot';
 import { STATUS_ICONS } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useParcelSearch } from '../../../stores/useParcelSearch';
+import { useParcelSearch } from '../../../hooks/useParcelSearch';
 import { type FieldParcels, useFieldParcels } from '../useFieldParcels';
 import { type ParcelSelection, useParcelSelection } from '../useParcelSelection';
 import type { ParcelListProps } from './ParcelList';

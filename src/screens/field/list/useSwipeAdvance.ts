@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { findLatestOwnEvent } from '../../../domain/undo';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useTranslateError } from '../../../i18n/translateError';
 import { useAppContext } from '../../../stores/useAppContext';
 import { useParcelActions } from '../../../stores/useParcels';
 import { useMember } from '../../../stores/useSession';
-import { useStableCallback } from '../../../stores/useStableCallback';
 import { useToast } from '../../../stores/useToast';
 import type { Parcel } from '../../../types/parcel';
 import { playActionFeedback } from '../playActionFeedback';

@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { useStableCallback } from '../../../stores/useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Parcel } from '../../../types/parcel';
 
 const ACTIVATION_DISTANCE = 16;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PendingDot } from '../../../components/PendingDot';
+import { PendingDot } from '../../../components/project/PendingDot';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { createStyles, useStyles } from '../../../theme';

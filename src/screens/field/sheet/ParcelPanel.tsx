@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { SyncIssueNotices } from '../../../components/SyncIssueNotices';
 import { useMember } from '../../../stores/useSession';
 import type { DisplayedParcel } from '../../../types/parcel';
 import { DockedPanel, type DockedPanelProps } from './DockedPanel';
@@ -11,6 +10,7 @@ import { ParcelDetails } from './ParcelDetails';
 import { ParcelHeading } from './ParcelHeading';
 import { ParcelTools } from './ParcelTools';
 import { StatusTimeline } from './StatusTimeline';
+import { SyncIssueNotices } from './SyncIssueNotices';
 import { useStatusActions } from './useStatusActions';
 
 export type PanelOptions = Pick<DockedPanelProps, 'hasBackdrop' | 'onClose' | 'onHeightChange'>;

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { useHeldValue } from '../../../stores/useHeldValue';
+import { useHeldValue } from '../../../hooks/useHeldValue';
 import { useParcel } from '../../../stores/useParcels';
 import { type PanelOptions, ParcelPanel } from './ParcelPanel';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { OwnerPhoneSheet } from '../../../components/OwnerPhoneSheet';
+import { OwnerPhoneSheet } from '../../../components/ownerPhone/OwnerPhoneSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMember } from '../../../stores/useSession';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { THEMES } from '../theme/theme';
+import { THEMES } from '../../theme/theme';
 
 type LogoProps = { size?: number };
 

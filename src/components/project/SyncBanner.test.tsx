@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../testing/fakeHttp';
-import { renderComponent } from '../testing/renderComponent';
-import { createFieldServer, TestPhone } from '../testing/server/testPhone';
+import { createErrorResponse } from '../../testing/fakeHttp';
+import { renderComponent } from '../../testing/renderComponent';
+import { createFieldServer, TestPhone } from '../../testing/server/testPhone';
 import { SyncBanner } from './SyncBanner';
 
 async function renderBanner(arrange: (phone: TestPhone) => unknown) {

@@ -1,4 +1,4 @@
-import type { ImportDetails, ImportDiff, ImportJob } from '../types/import';
+import type { ImportDetails, ImportDiff, ImportJob } from '../../../types/import';
 
 export function createDiff(overrides: Partial<ImportDiff> = {}): ImportDiff {
   return {

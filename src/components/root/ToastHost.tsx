@@ -3,13 +3,13 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useAppContext } from '../stores/useAppContext';
-import { createStyles, useStyles } from '../theme';
-import { THEMES } from '../theme/theme';
-import { Icon } from './Icon';
-import { TONE_ICONS } from './Notice';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useAppContext } from '../../stores/useAppContext';
+import { createStyles, useStyles } from '../../theme';
+import { THEMES } from '../../theme/theme';
+import { Icon } from '../Icon';
+import { TONE_ICONS } from '../Notice';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const DURATION_MS = 3_500;
 const DURATION_WITH_ACTION_MS = 7_000;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, useStyles } from '../theme';
+import { createStyles, useStyles } from '../../theme';
 
 type PendingDotProps = { size?: number; testID?: string };
 

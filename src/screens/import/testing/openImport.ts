@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { ImportDetails, ImportJob } from '../types/import';
-import { createShapeGrid } from './mapFixtures';
-import { renderApp } from './renderApp';
-import { FakeServer, flushPromises } from './server/fakeServer';
+import { createShapeGrid } from '../../../testing/mapFixtures';
+import { renderApp } from '../../../testing/renderApp';
+import { FakeServer, flushPromises } from '../../../testing/server/fakeServer';
+import type { ImportDetails, ImportJob } from '../../../types/import';
 
 const NO_DETAILS: ImportDetails = { warnings: [], added: [], updated: [], missing: [] };
 

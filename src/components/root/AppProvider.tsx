@@ -6,11 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { createI18n, resolveLanguage } from '../i18n/createI18n';
-import type { AppContext } from '../stores/createAppContext';
-import { AppReactContext } from '../stores/useAppContext';
-import { THEMES } from '../theme/theme';
-import { ThemeContext } from '../theme/useTheme';
+import { createI18n, resolveLanguage } from '../../i18n/createI18n';
+import type { AppContext } from '../../stores/createAppContext';
+import { AppReactContext } from '../../stores/useAppContext';
+import { THEMES } from '../../theme/theme';
+import { ThemeContext } from '../../theme/useTheme';
 import { ToastHost } from './ToastHost';
 
 type AppProviderProps = { context: AppContext; children: ReactNode };

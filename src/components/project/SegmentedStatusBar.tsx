@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, useStyles, useTheme } from '../theme';
-import type { ParcelStatus } from '../types/parcel';
+import { createStyles, useStyles, useTheme } from '../../theme';
+import type { ParcelStatus } from '../../types/parcel';
 
 type SegmentedStatusBarProps = {
   /** The area of each status, in any one unit. */

@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createFakeAdapters } from '../testing/createFakeAdapters';
-import { createErrorResponse } from '../testing/fakeHttp';
-import { createFailedMessage } from '../testing/messageFixtures';
-import { renderComponent } from '../testing/renderComponent';
-import type { OutgoingMessage } from '../types/message';
+import { createFakeAdapters } from '../../testing/createFakeAdapters';
+import { createErrorResponse } from '../../testing/fakeHttp';
+import { createFailedMessage } from '../../testing/messageFixtures';
+import { renderComponent } from '../../testing/renderComponent';
+import type { OutgoingMessage } from '../../types/message';
 import { OwnerPhoneSheet } from './OwnerPhoneSheet';
 
 const ROUTE = 'PUT /parcels/7/owner-phone';

@@ -3,12 +3,12 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RootStackParamList } from '../navigation/routes';
-import { type SyncState, useSyncState } from '../stores/useSyncState';
-import { createStyles, type Tone, useStyles, useTheme } from '../theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import type { RootStackParamList } from '../../navigation/routes';
+import { type SyncState, useSyncState } from '../../stores/useSyncState';
+import { createStyles, type Tone, useStyles, useTheme } from '../../theme';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 type BannerContent = { message: string; tone: Tone; icon: IconName };
 

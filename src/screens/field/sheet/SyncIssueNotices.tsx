@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeChange, describeOutcome } from '../i18n/describeQueueEntry';
-import { useSyncState } from '../stores/useSyncState';
-import { Notice } from './Notice';
+import { Notice } from '../../../components/Notice';
+import { describeChange, describeOutcome } from '../../../i18n/describeQueueEntry';
+import { useSyncState } from '../../../stores/useSyncState';
 
 type SyncIssueNoticesProps = { parcelId: string };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Header } from './Header';
-import { Screen } from './Screen';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
 
 type CrashScreenProps = { onReset(): void };
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, useStyles } from '../theme';
-import { EmptyState } from './EmptyState';
-import { ProgressBar } from './ProgressBar';
-import { Text } from './Text';
+import { createStyles, useStyles } from '../../theme';
+import { EmptyState } from '../EmptyState';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
 
 type DownloadProgressProps = { downloaded: number; total: number | null };
 

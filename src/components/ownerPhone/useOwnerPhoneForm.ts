@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatPhoneInput, isMobileNumber } from '../domain/phoneInput';
-import { listMessages, replaceOwnerPhone } from '../services/api/messages';
-import type { OutgoingMessage, OwnerPhoneResponse, ParcelOwner } from '../types/message';
-import { useAppContext } from './useAppContext';
-import { getOutboxKey } from './useOutboxRefresh';
-import { useSyncEngine } from './useSyncEngine';
+import { formatPhoneInput, isMobileNumber } from '../../domain/phoneInput';
+import { listMessages, replaceOwnerPhone } from '../../services/api/messages';
+import { useAppContext } from '../../stores/useAppContext';
+import { getOutboxKey } from '../../stores/useOutboxRefresh';
+import { useSyncEngine } from '../../stores/useSyncEngine';
+import type { OutgoingMessage, OwnerPhoneResponse, ParcelOwner } from '../../types/message';
 
 export type OwnerPhoneTarget = {
   projectId: string;

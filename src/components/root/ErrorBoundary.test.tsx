@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { FakeCrashReporterAdapter } from '../testing/fakeDevice';
-import { renderComponent } from '../testing/renderComponent';
+import { FakeCrashReporterAdapter } from '../../testing/fakeDevice';
+import { renderComponent } from '../../testing/renderComponent';
+import { Text } from '../Text';
 import { ErrorBoundary } from './ErrorBoundary';
-import { Text } from './Text';
 
 it('reports a render error and recovers on Reopen', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTranslateError } from '../i18n/translateError';
-import { useIsConnected } from '../stores/useIsConnected';
-import { type OwnerPhoneTarget, useOwnerPhoneForm } from '../stores/useOwnerPhoneForm';
-import { useToast } from '../stores/useToast';
-import { Button } from './Button';
-import { InlineError } from './InlineError';
-import { Notice } from './Notice';
-import { Sheet } from './Sheet';
-import { SwitchRow } from './SwitchRow';
-import { TextField } from './TextField';
+import { useTranslateError } from '../../i18n/translateError';
+import { useIsConnected } from '../../stores/useIsConnected';
+import { useToast } from '../../stores/useToast';
+import { Button } from '../Button';
+import { InlineError } from '../InlineError';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { SwitchRow } from '../SwitchRow';
+import { TextField } from '../TextField';
+import { type OwnerPhoneTarget, useOwnerPhoneForm } from './useOwnerPhoneForm';
 
 export type OwnerPhoneFormProps = OwnerPhoneTarget & { onClose(): void; onSaved?(): void };
 

@@ -2,15 +2,15 @@ import { type NavigationProp, StackActions, useNavigation } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RootStackParamList } from '../navigation/routes';
-import { isConnectionError } from '../services/api/apiError';
-import type { ProjectParcelsState } from '../services/sync/projectParcels';
-import { useMember } from '../stores/useSession';
-import { useSyncEngine } from '../stores/useSyncEngine';
+import type { RootStackParamList } from '../../navigation/routes';
+import { isConnectionError } from '../../services/api/apiError';
+import type { ProjectParcelsState } from '../../services/sync/projectParcels';
+import { useMember } from '../../stores/useSession';
+import { useSyncEngine } from '../../stores/useSyncEngine';
+import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { SkeletonCards } from '../SkeletonCards';
 import { DownloadProgress } from './DownloadProgress';
-import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
-import { SkeletonCards } from './SkeletonCards';
 
 type NoParcelsStateProps = { projectId: string; parcels: ProjectParcelsState };
 

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import type { CrashReporterAdapter } from '../adapters/crashReporter';
+import type { CrashReporterAdapter } from '../../adapters/crashReporter';
 import { CrashScreen } from './CrashScreen';
 
 type ErrorBoundaryProps = { crashReporter: CrashReporterAdapter; children: ReactNode };

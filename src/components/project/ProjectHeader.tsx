@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../i18n/useFormatters';
-import { useProject } from '../stores/useProjects';
-import { Header } from './Header';
-import { Text } from './Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useProject } from '../../stores/useProjects';
+import { Header } from '../Header';
+import { Text } from '../Text';
 
 type ProjectHeaderProps = {
   projectId: string;
