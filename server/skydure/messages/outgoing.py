@@ -8,7 +8,14 @@ from sqlalchemy.orm import Session
 from skydure.clock import get_current_time
 from skydure.columns import UtcDateTime
 from skydure.live.signals import SignalType, publish_after_commit
-from skydure.messages.models import FailureReason, MessageState, MessageTemplate, OutgoingMessage
+from skydure.messages.models import (
+    DUE_INDEX,
+    STATE_INDEX,
+    FailureReason,
+    MessageState,
+    MessageTemplate,
+    OutgoingMessage,
+)
 from skydure.messages.settings import get_message_settings
 from skydure.parcels.models import Parcel, StatusEvent
 from skydure.parcels.status import ParcelStatus
@@ -30,7 +37,14 @@ def publish_message_change(session: Session, project: Project) -> None:
 
 def update_messages(session: Session, *conditions: ColumnElement[bool], **values: object) -> int:
     """Returns the number of matched rows. It does not refresh objects in the session."""
-    statement = update(OutgoingMessage).where(*conditions).values(values)
+    statement = (
+        update(OutgoingMessage)
+        # The gateway locks a row and then its entries in these indexes. A scan of one locks in the
+        # opposite order, and the deadlock would discard the result of a submit.
+        .with_hint(f"IGNORE INDEX ({STATE_INDEX}, {DUE_INDEX})")
+        .where(*conditions)
+        .values(values)
+    )
     return session.connection().execute(statement).rowcount
 
 
