@@ -96,7 +96,9 @@ class ProjectWriter:
         if parcel.note_at is not None and written_at < parcel.note_at:
             return Outcome(ItemResult.SUPERSEDED, ItemReason.LATER_NOTE)
         parcel.note = item.payload.note
-        parcel.note_at = written_at
+        # A stored time in the future would beat the same phone's next note, which may be too far
+        # ahead to be plausible and so counts as written at its sync.
+        parcel.note_at = min(written_at, self.synced_at)
         self.mark_changed(parcel)
         return APPLIED
 
