@@ -9,7 +9,8 @@ MOBILE_PATTERN = re.compile(
     rf"(?<!\d){TRUNK_PREFIX}10{SEPARATOR}([0-9]{{4}}){SEPARATOR}([0-9]{{4}})(?!-?\d)"
 )
 # A spreadsheet drops the leading zero. Inside other text, the same digits could be anything.
-ZEROLESS_MOBILE_PATTERN = re.compile(r"10[- ]?([0-9]{4})[- ]?([0-9]{4})(?:\.0+)?")
+# Ten digits that end in 0000 were rounded: pyshp reads the numeric cell 1.05551e+09 as 1055510000.
+ZEROLESS_MOBILE_PATTERN = re.compile(r"(?![0-9]{6}0000)10[- ]?([0-9]{4})[- ]?([0-9]{4})(?:\.0+)?")
 
 # Wider than a valid number: landlines, retired prefixes and typing errors identify a person too.
 PHONE_LIKE_PATTERN = re.compile(
