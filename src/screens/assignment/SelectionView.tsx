@@ -30,7 +30,8 @@ export function SelectionView({ assignment }: SelectionViewProps): ReactElement 
 
   return (
     <View style={styles.view}>
-      <View aria-hidden={isList} style={StyleSheet.absoluteFill}>
+      {/* Flattening this view would move the native map, which Android then rebuilds. */}
+      <View aria-hidden={isList} collapsable={false} style={StyleSheet.absoluteFill}>
         <ParcelMap
           shapes={shapes}
           getShapeState={getFilteredParcel}
