@@ -8,11 +8,12 @@ import { runCommand } from '../stack/teardown';
 
 runCommand(async () => {
   await checkServices();
+  // Schemathesis gives all its tests one node id, and --dist=loadscope would run only one of them.
   const args = [
     '-m',
     'pytest',
     '--numprocesses=auto',
-    '--dist=loadscope',
+    '--dist=worksteal',
     ...process.argv.slice(2),
   ];
   const { status } = spawnSync(await findPython(), args, {
