@@ -41,7 +41,7 @@ it('saves the number and resends the latest failed message that is not outdated'
 
   await submitPhone('01055556666', 'Save and resend');
 
-  expect(await screen.findByText('Number corrected. The text is queued again')).toBeOnTheScreen();
+  expect(await screen.findByText('Number corrected. The text is queued again.')).toBeOnTheScreen();
   expect(listBodies()).toEqual([
     { phone: '010-5555-6666', ownerName: '박순자', resend: { messageId: '2', attempts: 0 } },
   ]);
@@ -54,7 +54,7 @@ it('leaves a message that may have arrived unselected', async () => {
 
   await submitPhone('01055556666', 'Save');
 
-  expect(await screen.findByText('Number corrected')).toBeOnTheScreen();
+  expect(await screen.findByText('Number corrected.')).toBeOnTheScreen();
   expect(listBodies()).toMatchObject([{ resend: null }]);
 });
 

@@ -59,7 +59,7 @@ export const auth: Catalog<typeof source> = {
   },
   deactivated: {
     title: 'Your access is turned off',
-    message: 'An admin of {{teamName}} deactivated you. Ask your manager to reactivate you.',
+    message: 'An admin of {{teamName}} deactivated you. Ask your manager for access.',
     checkAgain: 'Check again',
     unchanged: 'You are still deactivated.',
   },
@@ -68,7 +68,7 @@ export const auth: Catalog<typeof source> = {
     heading: 'Name your team',
     description: 'You become its admin, who sets up projects and invites members.',
     name: 'Team name',
-    namePlaceholder: 'Gimje Drone Spraying',
+    namePlaceholder: 'e.g. Gimje Drone Spraying',
     nameHint: 'Farm owners see this name in their texts.',
     submit: 'Create team',
   },
@@ -94,7 +94,7 @@ export const auth: Catalog<typeof source> = {
     deleteTitle: 'Delete your account?',
     deleteMessage:
       'Your name and e-mail are erased, and this cannot be undone. Your work history stays with the team, without your name.',
-    deleteConfirm: 'Delete for good',
+    deleteConfirm: 'Delete permanently',
     deleted: 'Your account was deleted.',
     lastAdmin:
       'You are the only admin. Make another member an admin first, or delete every project and deactivate the other members.',

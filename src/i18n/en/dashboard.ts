@@ -7,7 +7,7 @@ export const dashboard: Catalog<typeof source> = {
   progressLabel: '{{percent}}% complete',
   totalArea: '{{area}} in all',
   allWorkTeams: 'All',
-  workTeams: { title: 'By team', unassigned: 'No team', former: 'Former team' },
+  workTeams: { title: 'By work team', unassigned: 'No work team', former: 'Former work team' },
   operators: { title: 'By operator', unassigned: 'Unassigned', former: 'Former member' },
   otherProjects: 'Other projects',
   outdated: {
@@ -22,6 +22,6 @@ export const dashboard: Catalog<typeof source> = {
     memberMessage: 'Progress appears here once your manager imports parcels.',
     action: 'Import parcels',
   },
-  emptyWorkTeam: 'No parcels of this project are assigned to this team.',
+  emptyWorkTeam: 'No parcels of this project are assigned to this work team.',
   errors: {},
 };

@@ -59,7 +59,7 @@ export const team: Catalog<typeof source> = {
     memberCount_one: '1 member',
     noMembers: 'No members',
     name: 'Work team name',
-    namePlaceholder: 'Team 1',
+    namePlaceholder: 'e.g. Team 1',
     members: 'Members',
     currentWorkTeam: 'Now in {{name}}',
     delete: 'Delete work team',

@@ -9,7 +9,7 @@ export const auth = {
   validation: {
     email: '이메일 주소를 확인해 주세요.',
     password: '비밀번호를 입력해 주세요.',
-    passwordPolicy: '위 조건을 모두 채워 주세요.',
+    passwordPolicy: '위 조건에 모두 맞게 입력해 주세요.',
     name: '이름을 입력해 주세요.',
     code: '메일로 받은 8자리 코드를 입력해 주세요.',
   },
@@ -52,7 +52,7 @@ export const auth = {
     message: '관리자에게 {{email}} 주소로 초대해 달라고 요청해 주세요.',
     code: '초대 코드',
     join: '방제단 들어가기',
-    createDescription: '방제 사업을 직접 관리한다면',
+    createDescription: '방제 사업을 직접 관리합니다',
   },
   deactivated: {
     title: '사용이 중지되었습니다',
@@ -80,7 +80,7 @@ export const auth = {
     unsentMessage: '계속하면 이 변경은 반영되지 않고 농가에 문자도 가지 않습니다.',
     syncNow: '지금 동기화',
     leave: '방제단 나가기',
-    leaveDescription: '계정은 남고, 다른 방제단에 들어갈 수 있습니다',
+    leaveDescription: '계정은 그대로 남습니다',
     leaveTitle: '방제단을 나갈까요?',
     leaveMessage:
       '{{teamName}}의 사업을 더 이상 볼 수 없고, 맡은 필지 중 끝나지 않은 곳은 배정이 풀립니다. 다시 들어오려면 초대를 받아야 합니다.',

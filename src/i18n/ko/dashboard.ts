@@ -13,7 +13,7 @@ export const dashboard = {
     pending: '이 기기의 동기화 대기 {{count, number}}건은 아직 빠져 있습니다.',
   },
   empty: {
-    title: '아직 필지가 없습니다',
+    title: '아직 등록된 필지가 없습니다',
     adminMessage: '필지를 등록하면 방제 현황이 여기에 나타납니다.',
     memberMessage: '관리자가 필지를 등록하면 방제 현황이 여기에 나타납니다.',
     action: '필지 등록',

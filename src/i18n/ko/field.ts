@@ -9,7 +9,7 @@ export const field = {
   advanceFrom: { received: '예정으로 변경', scheduled: '방제 시작', started: '방제 완료' },
   states: {
     downloadingTitle: '필지를 내려받는 중',
-    downloadingMessage: '한 번 받아 두면 신호가 없는 곳에서도 쓸 수 있습니다.',
+    downloadingMessage: '받아 두면 신호가 없어도 쓸 수 있습니다.',
     downloadCount: '{{downloaded, number}} / {{total, number}}필지',
     notOnDeviceTitle: '아직 기기에 없는 사업입니다',
     notOnDeviceMessage: '신호가 잡히면 필지를 자동으로 내려받습니다.',
@@ -20,7 +20,7 @@ export const field = {
     importParcels: '필지 등록',
     noneAssignedTitle: '아직 배정된 필지가 없습니다',
     noneAssignedMessage: '관리자가 필지를 배정하면 여기에 나타납니다.',
-    noneAssignedAdmin: '나나 내 팀에 배정된 필지가 여기에 나타납니다.',
+    noneAssignedAdmin: '내가 맡은 필지와 소속 팀의 필지가 나타납니다.',
     showAllParcels: '전체 필지 보기',
   },
   map: {
@@ -28,10 +28,10 @@ export const field = {
     filterLabel: '상태 필터: {{status}}',
     allStatuses: '모든 상태',
     noResults: '‘{{status}}’ 상태인 필지가 없습니다.',
-    clearFilter: '모두 보기',
+    clearFilter: '전체 보기',
     locateMe: '내 위치',
-    locationDenied: '위치 권한이 꺼져 있습니다. 휴대폰 설정에서 켤 수 있습니다.',
-    locationUnavailable: '위치를 찾지 못했습니다. 휴대폰의 위치 기능을 확인해 주세요.',
+    locationDenied: '위치 권한이 꺼져 있습니다. 휴대전화 설정에서 켤 수 있습니다.',
+    locationUnavailable: '위치를 찾지 못했습니다. 휴대전화의 위치 기능을 확인해 주세요.',
     showList: '목록',
   },
   list: {
@@ -39,10 +39,10 @@ export const field = {
     noResultsTitle: '찾는 필지가 없습니다',
     noResultsMessage: '지번, 농가 이름, 작물을 다시 확인해 주세요.',
     clearSearch: '검색어 지우기',
-    swipeHint: '오른쪽으로 밀면 다음 상태로 바뀝니다',
+    swipeHint: '오른쪽으로 밀면 다음 상태로',
     advanced: '{{parcel}} · {{status}}',
     undo: '되돌리기',
-    undone: '{{parcel}} 변경을 되돌렸습니다',
+    undone: '{{parcel}} 변경을 되돌렸습니다.',
     undoUnavailable: '되돌릴 수 없습니다. 필지를 열어 상태를 확인해 주세요.',
   },
   sheet: {
@@ -58,7 +58,7 @@ export const field = {
     willTextOnline: '연결되면 농가에 문자를 보냅니다',
     cannotText: '농가 번호가 없어 문자를 보내지 못합니다',
     willNotText: '농가에 문자를 보내지 않습니다',
-    alreadyTexted: '‘{{status}}’ 문자는 이미 농가에 나갔습니다',
+    alreadyTexted: '‘{{status}}’ 문자는 이미 농가에 보냈습니다',
     unavailable: '배정이 바뀌었거나 삭제되어 더 이상 변경할 수 없는 필지입니다.',
     coordinatesCopied: '카카오내비를 열 수 없어 좌표를 복사했습니다: {{coordinates}}',
     navigationFailed: '카카오내비를 열 수 없습니다. 필지 좌표: {{coordinates}}',
@@ -68,7 +68,7 @@ export const field = {
     current: '현재 상태',
     confirmTitle: '‘{{status}}’ 상태로 되돌릴까요?',
     confirmMessage:
-      '{{parcel}} 1필지를 이전 상태로 돌립니다. 아직 나가지 않은 문자는 취소되고, 새 문자는 보내지 않습니다.',
+      '{{parcel}} 필지 하나를 되돌립니다. 아직 보내지 않은 문자는 취소되고, 새 문자는 보내지 않습니다.',
     confirm: '이전 상태로 변경',
   },
   note: {
@@ -81,7 +81,7 @@ export const field = {
   history: {
     title: '이력',
     empty: '아직 상태가 바뀐 적이 없습니다.',
-    formerMember: '탈퇴한 팀원',
+    formerMember: '이전 구성원',
     undone: '되돌림',
     superseded: '다른 변경이 우선함',
   },

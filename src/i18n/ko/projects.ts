@@ -10,8 +10,8 @@ export const projects = {
     progress: '진행률 {{percent}}%',
     refreshFailed: '목록을 새로 불러오지 못해 저장된 내용을 보여 드립니다.',
     adminEmptyTitle: '첫 사업을 만들어 보세요',
-    adminEmptyMessage: '사업을 만들고 SHP 파일을 올리면 필지가 지도에 나타납니다.',
-    memberEmptyTitle: '관리자에게 추가를 요청하세요',
+    adminEmptyMessage: '사업을 만들고 SHP 파일을 올리면\n필지가 지도에 나타납니다.',
+    memberEmptyTitle: '관리자에게 추가를 요청해 주세요',
     memberEmptyMessage: '참여할 사업이 생기면 여기에 나타납니다.',
   },
   badges: {
@@ -88,6 +88,6 @@ export const projects = {
     issueCount: '반영되지 않은 변경 {{count, number}}건',
     period: '방제 기간',
     totalArea: '전체 면적',
-    readOnly: '협력업체 계정은 지도와 현황을 볼 수만 있습니다.',
+    readOnly: '협력업체 계정은 지도와 현황만 볼 수 있습니다.',
   },
 };

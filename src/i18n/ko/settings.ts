@@ -1,7 +1,7 @@
 export const settings = {
   title: '설정',
   banner: {
-    offline: '오프라인 · 기기에 저장된 내용을 보여 줍니다',
+    offline: '오프라인 · 기기에 저장된 내용을 보여 드립니다',
     offlinePending: '오프라인 · {{count, number}}건은 연결되면 자동으로 보냅니다',
     retrying: '{{count, number}}건을 아직 보내지 못했습니다 · 다시 시도 중',
     issues: '확인이 필요한 변경이 {{count, number}}건 있습니다',
@@ -62,7 +62,8 @@ export const settings = {
     title: '로그아웃할까요?',
     message: '기기에 저장된 필지는 지워집니다. 다시 로그인하려면 인터넷 연결이 필요합니다.',
     unsentTitle: '아직 보내지 못한 변경이 {{count, number}}건 있습니다',
-    unsentMessage: '이 기기에 보관했다가, 같은 계정으로 다시 로그인하면 보냅니다.',
+    unsentMessage:
+      '보내지 못한 변경은 이 기기에 보관했다가 같은 계정으로 다시 로그인하면 보냅니다.',
     moreParcels: '{{labels}} 외 {{count, number}}필지',
   },
   version: '하늘두레 {{version}}',

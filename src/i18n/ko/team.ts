@@ -29,14 +29,14 @@ export const team = {
     collaboratorNotice:
       '맡은 필지 중 끝나지 않은 곳은 소속 팀으로 넘어가고, 팀이 없으면 미배정이 됩니다.',
     selfDemotionNotice: '저장하면 이 화면을 포함한 관리 기능을 더 이상 쓸 수 없습니다.',
-    reactivate: '다시 사용하게 하기',
-    reactivated: '{{name}}님이 다시 사용할 수 있습니다.',
+    reactivate: '사용 재개',
+    reactivated: '{{name}} 님의 사용을 재개했습니다.',
   },
   deactivation: {
     action: '사용 중지',
-    title: '{{name}}님의 사용을 중지할까요?',
+    title: '{{name}} 님의 사용을 중지할까요?',
     message: '바로 사업과 필지를 볼 수 없게 됩니다. 작업 기록은 남고, 언제든 되돌릴 수 있습니다.',
-    openParcels: '끝나지 않은 필지 {{count, number}}곳을 맡고 있습니다.',
+    openParcels: '끝나지 않은 {{count, number}}필지를 맡고 있습니다.',
     noOpenParcels: '맡고 있는 미완료 필지가 없습니다.',
     target: '이 필지를 넘길 곳',
     keep: '그대로 두기',
@@ -44,7 +44,7 @@ export const team = {
     unassign: '미배정으로 돌리기',
     workTeam: '팀 전체',
     confirm: '사용 중지하기',
-    done: '{{name}}님의 사용을 중지했습니다.',
+    done: '{{name}} 님의 사용을 중지했습니다.',
   },
   workTeams: {
     create: '새 팀',
@@ -58,7 +58,7 @@ export const team = {
     members: '팀원',
     currentWorkTeam: '지금 {{name}} 소속',
     delete: '팀 삭제',
-    deleteTitle: "'{{name}}' 팀을 삭제할까요?",
+    deleteTitle: '‘{{name}}’ 팀을 삭제할까요?',
     deleteMessage:
       '팀원 {{count, number}}명은 소속 팀이 없어지고, 팀에만 배정된 필지는 미배정이 됩니다. 개인에게 배정된 필지는 그대로입니다.',
     deleted: '팀을 삭제했습니다.',
@@ -68,8 +68,8 @@ export const team = {
     emailHint: '7일 동안 쓸 수 있는 초대 코드를 보냅니다.',
     send: '초대 보내기',
     sent: '{{email}} 주소로 초대 메일을 보냅니다.',
-    emptyTitle: '기다리는 초대가 없습니다',
-    emptyMessage: '초대한 사람이 코드를 입력할 때까지 여기에 표시됩니다.',
+    emptyTitle: '수락 대기 중인 초대가 없습니다',
+    emptyMessage: '보낸 초대는 수락 전까지 여기에 나타납니다.',
     validUntil: '{{date}}까지',
     states: { sending: '보내는 중', waiting: '수락 대기', failed: '발송 실패', expired: '만료' },
     explanations: {

@@ -100,7 +100,7 @@ describe('selection', () => {
   test('says how many selected parcels the filter hides', async () => {
     await openWithAllSelected();
 
-    await pressControl('button', 'Any status');
+    await pressControl('button', 'All statuses');
     await pressControl('radio', 'Started');
 
     expect(screen.getByText('908 pyeong · 2 hidden by the filter')).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe('selection', () => {
   test('a filter without matches offers to show all', async () => {
     await openAssignment();
     await pressControl('button', 'List');
-    await pressControl('button', 'Any status');
+    await pressControl('button', 'All statuses');
     await pressControl('radio', 'Completed');
 
     await pressControl('button', 'Show all');
@@ -229,7 +229,7 @@ describe('status change', () => {
 
     await pressControl('button', 'Move 2 parcels');
 
-    expect(await screen.findByText('2 parcels moved to Scheduled')).toBeOnTheScreen();
+    expect(await screen.findByText('2 parcels moved to “Scheduled”.')).toBeOnTheScreen();
     const [firstBody, secondBody] = http.getRequests(STATUS_ROUTE).map(({ body }) => body);
     expect(firstBody).toMatchObject({ to: 'scheduled', direction: 'forward' });
     expect(secondBody).toEqual(firstBody);

@@ -11,7 +11,7 @@ const routes = [{ name: 'Account' as const }];
 async function submitDeletion() {
   await pressButton(/^Delete account/);
   await fillField('Password', 'paddyrice2027');
-  await pressButton('Delete for good');
+  await pressButton('Delete permanently');
 }
 
 it.each([true, false])('leaves the team with active=%s', async (active) => {

@@ -93,7 +93,7 @@ test('lists work teams, operators and other projects, with the unassigned rows l
 
   expect(listRowNames()).toEqual([
     '1팀',
-    'No team',
+    'No work team',
     '이준호',
     'Former member',
     'Unassigned',

@@ -129,7 +129,7 @@ it('refers an operator to the admin for an invalid number', async () => {
   await renderOutbox([WITHOUT_NUMBER], 'operator');
 
   expect(await screen.findByText('invalid number')).toBeOnTheScreen();
-  expect(screen.getByText("Ask your manager to correct the owner's number.")).toBeOnTheScreen();
+  expect(screen.getByText('Ask your manager to correct the owner’s number.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /resend/i })).toBeNull();
 });
 

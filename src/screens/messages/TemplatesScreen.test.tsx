@@ -73,7 +73,7 @@ it('keeps the edits of each status and saves them together', async () => {
 
   await pressButton('Save 2 templates');
 
-  expect(await screen.findByText('Wording saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Wording saved.')).toBeOnTheScreen();
   expect(http.getRequests('PUT /templates').map(({ body }) => body)).toEqual([
     { projectId: '100', status: 'scheduled', body: '내일 방제합니다', enabled: true },
     { projectId: '100', status: 'completed', body: DEFAULT_BODY, enabled: false },

@@ -13,7 +13,7 @@ const ROW_TITLES = [
   'Message templates',
   'Outbox',
   'Project details',
-  'Members and teams',
+  'Team management',
   'Settings',
 ];
 
