@@ -1,13 +1,8 @@
 import { type Account, addMember } from '../dev/client/accounts';
 import { getData } from '../dev/client/apiClient';
-import {
-  assignParcels,
-  downloadParcels,
-  importParcels,
-  type Project,
-  setStatus,
-} from '../dev/client/projects';
+import { assignParcels, downloadParcels, importParcels, setStatus } from '../dev/client/projects';
 import type { ParcelRow } from '../dev/seed/parcelZip';
+import type { Project } from '../src/types/project';
 import { FieldPage } from './support/field';
 import { expect, test as base } from './support/fixtures';
 

@@ -1,11 +1,12 @@
 /** Creates accounts and teams through the API, as users do. */
 import { randomUUID } from 'node:crypto';
 
+import type { Schemas } from '../../src/types/schemas';
 import type { ReceivedMail } from '../mail/mailSink';
 import { readInbox } from '../stack/inbox';
 import { waitUntil } from '../stack/processes';
 import type { StackAddress } from '../stack/stack';
-import { createApiClient, getData, type ApiClient, type Schemas } from './apiClient';
+import { createApiClient, getData, type ApiClient } from './apiClient';
 
 export const TEST_PASSWORD = 'skydure-2027';
 

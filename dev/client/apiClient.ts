@@ -1,8 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { components, paths } from '../../src/types/api.generated';
+import type { paths } from '../../src/types/api.generated';
 
-export type Schemas = components['schemas'];
 export type ApiClient = Client<paths>;
 
 export function createApiClient(baseUrl: string, accessToken?: string): ApiClient {

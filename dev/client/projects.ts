@@ -6,16 +6,15 @@ import path from 'node:path';
 import dayjs from 'dayjs';
 
 import type { paths } from '../../src/types/api.generated';
+import type { ImportJob } from '../../src/types/import';
+import type { Parcel, ParcelStatus } from '../../src/types/parcel';
+import type { Project } from '../../src/types/project';
+import type { Schemas } from '../../src/types/schemas';
 import { writeParcelZip, type ParcelZipOptions } from '../seed/parcelZip';
 import { waitUntil } from '../stack/processes';
 import type { StackAddress } from '../stack/stack';
 import type { Account } from './accounts';
-import { getData, type Schemas } from './apiClient';
-
-export type Project = Schemas['ProjectResponse'];
-export type Parcel = Schemas['ParcelResponse'];
-export type ParcelStatus = Schemas['ParcelStatus'];
-export type ImportJob = Schemas['ImportJobResponse'];
+import { getData } from './apiClient';
 
 export function formatDateFromToday(dayCount: number): string {
   return dayjs().add(dayCount, 'day').format('YYYY-MM-DD');

@@ -2,6 +2,7 @@ import type { AppStateAdapter } from '../../src/adapters/appState';
 import type { LocationAdapter, LocationPermission } from '../../src/adapters/location';
 import type { NetworkAdapter } from '../../src/adapters/network';
 import type { UrlOpenerAdapter } from '../../src/adapters/urlOpener';
+import type { LatLng } from '../../src/types/geometry';
 import type { Unsubscribe } from '../../src/types/subscription';
 
 declare global {
@@ -59,7 +60,7 @@ export class PreviewLocationAdapter implements LocationAdapter {
     );
   }
 
-  getCurrentPosition(): Promise<{ lat: number; lng: number }> {
+  getCurrentPosition(): Promise<LatLng> {
     return new Promise((resolve, reject) =>
       navigator.geolocation.getCurrentPosition(
         ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),

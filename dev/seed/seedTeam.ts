@@ -1,6 +1,8 @@
 /** The development team, created through the API and the real import. */
 import dayjs from 'dayjs';
 
+import { PARCEL_STATUSES } from '../../src/domain/status';
+import type { Parcel } from '../../src/types/parcel';
 import { addMember, createTeam, createWorkTeam, type Account } from '../client/accounts';
 import { getData } from '../client/apiClient';
 import {
@@ -10,7 +12,6 @@ import {
   formatDateFromToday,
   importParcels,
   syncItems,
-  type Parcel,
 } from '../client/projects';
 import { waitUntil } from '../stack/processes';
 import type { StackAddress } from '../stack/stack';
@@ -22,7 +23,6 @@ export const TEST_LOGINS = {
 };
 export const MAIN_PARCEL_COUNT = 320;
 
-const STATUSES = ['received', 'scheduled', 'started', 'completed'] as const;
 const SPRAY_MINUTES = 9;
 
 /** Sprays the parcels in order: completedFraction of them are done, and the next are under way. */
@@ -43,7 +43,12 @@ async function advanceParcels(
     return times
       .filter((_, step) => index < lastIndexByStep[step]!)
       .map((time, step) =>
-        buildStatusChange(parcel.id, STATUSES[step]!, STATUSES[step + 1]!, time.toDate()),
+        buildStatusChange(
+          parcel.id,
+          PARCEL_STATUSES[step]!,
+          PARCEL_STATUSES[step + 1]!,
+          time.toDate(),
+        ),
       );
   });
   await syncItems(operator, items);

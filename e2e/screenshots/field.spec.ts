@@ -4,11 +4,11 @@ import {
   buildStatusChange,
   createProject,
   importParcels,
-  type Parcel,
-  type Project,
   setStatus,
   syncItems,
 } from '../../dev/client/projects';
+import type { Parcel } from '../../src/types/parcel';
+import type { Project } from '../../src/types/project';
 import { FieldPage } from '../support/field';
 import { expect, test } from '../support/fixtures';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Project } from '../../dev/client/projects';
+import type { Project } from '../../src/types/project';
 import type { Translate } from './dashboard';
 import { openProjectTab } from './dashboard';
 

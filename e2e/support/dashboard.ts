@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { type Account, addMember, createWorkTeam } from '../../dev/client/accounts';
-import { assignParcels, importParcels, type Project, setStatus } from '../../dev/client/projects';
+import { assignParcels, importParcels, setStatus } from '../../dev/client/projects';
+import type { Project } from '../../src/types/project';
 import { FieldPage } from './field';
 import type { test } from './fixtures';
 

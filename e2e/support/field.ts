@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { Parcel, ParcelStatus, Project } from '../../dev/client/projects';
+import type { Parcel, ParcelStatus } from '../../src/types/parcel';
+import type { Project } from '../../src/types/project';
 
 type ParcelReference = Pick<Parcel, 'id'>;
 

@@ -5,13 +5,14 @@ import type { TFunction } from 'i18next';
 
 import { createTeam, type Account } from '../../dev/client/accounts';
 import { getData } from '../../dev/client/apiClient';
-import { createProject, type Project } from '../../dev/client/projects';
+import { createProject } from '../../dev/client/projects';
 import type { ReceivedMessage } from '../../dev/smsc/startSmsc';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment';
 import { readInbox } from '../../dev/stack/inbox';
 import type { StackAddress } from '../../dev/stack/stack';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { ko } from '../../src/i18n/ko';
+import type { Project } from '../../src/types/project';
 import { captureStableScreen } from './screenshots';
 
 type Namespace = keyof typeof ko;

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { Project } from '../../dev/client/projects';
+import type { Project } from '../../src/types/project';
 import { FieldPage } from './field';
 
 const JOB_TIMEOUT_MS = 60_000;

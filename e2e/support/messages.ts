@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { ParcelStatus, Project } from '../../dev/client/projects';
+import type { ParcelStatus } from '../../src/types/parcel';
+import type { Project } from '../../src/types/project';
 
 /** The Templates and Outbox screens of one device. */
 export class MessagesPage {

@@ -1,12 +1,14 @@
 import * as Location from 'expo-location';
 
+import type { LatLng } from '../types/geometry';
+
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type LocationAdapter = {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when the position is unavailable, for example with location services off. */
-  getCurrentPosition(): Promise<{ lat: number; lng: number }>;
+  getCurrentPosition(): Promise<LatLng>;
 };
 
 export function createNativeLocationAdapter(): LocationAdapter {

@@ -1,5 +1,6 @@
+import type { ParcelStatus } from '../types/parcel';
+
 /** Renders and measures message bodies as the server does; test-vectors/ holds both to it. */
-import type { ParcelStatus } from '../types/status';
 
 export const MAX_SMS_BYTES = 90;
 export const MAX_BODY_BYTES = 2000;

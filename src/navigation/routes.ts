@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ParcelStatus } from '../types/status';
+import type { ParcelStatus } from '../types/parcel';
 
 type ProjectParams = { projectId: string };
 

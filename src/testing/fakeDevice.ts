@@ -11,6 +11,7 @@ import type { LocaleAdapter } from '../adapters/locale';
 import type { LocationAdapter, LocationPermission } from '../adapters/location';
 import type { NetworkAdapter } from '../adapters/network';
 import type { UrlOpenerAdapter } from '../adapters/urlOpener';
+import type { LatLng } from '../types/geometry';
 
 class FakeFlag {
   protected value = true;
@@ -81,7 +82,7 @@ export class FakeLocationAdapter implements LocationAdapter {
   permission: LocationPermission = 'undetermined';
   /** The user's answer to the permission dialog. */
   permissionAnswer: LocationPermission = 'granted';
-  position: { lat: number; lng: number } | null = { lat: 35.795, lng: 126.846 };
+  position: LatLng | null = { lat: 35.795, lng: 126.846 };
 
   async getPermission() {
     return this.permission;

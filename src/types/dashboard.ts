@@ -1,6 +1,4 @@
-import type { components } from './api.generated';
-
-type Schemas = components['schemas'];
+import type { Schemas } from './schemas';
 
 export type GroupProgress = Schemas['GroupProgress'];
 export type ProjectProgress = Schemas['ProjectProgress'];

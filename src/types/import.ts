@@ -1,6 +1,4 @@
-import type { components } from './api.generated';
-
-type Schemas = components['schemas'];
+import type { Schemas } from './schemas';
 
 export type ImportJob = Schemas['ImportJobResponse'];
 export type ImportErrorCode = Schemas['ImportErrorCode'];

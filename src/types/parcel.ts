@@ -1,11 +1,8 @@
-import type { components } from './api.generated';
-
-export type { ParcelStatus } from './status';
-
-type Schemas = components['schemas'];
+import type { Schemas } from './schemas';
 
 export type Parcel = Schemas['ParcelResponse'];
 export type ParcelPage = Schemas['ParcelDeltaResponse'];
+export type ParcelStatus = Schemas['ParcelStatus'];
 export type StatusEvent = Schemas['StatusEventResponse'];
 
 export type Progress = Pick<

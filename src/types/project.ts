@@ -1,6 +1,6 @@
-import type { components } from './api.generated';
+import type { Schemas } from './schemas';
 
-export type Project = components['schemas']['ProjectResponse'];
-export type ProjectValues = components['schemas']['ProjectRequest'];
-export type ProjectCreationRequest = components['schemas']['ProjectCreationRequest'];
-export type ProjectDeletionSummary = components['schemas']['ProjectDeletionSummary'];
+export type Project = Schemas['ProjectResponse'];
+export type ProjectValues = Schemas['ProjectRequest'];
+export type ProjectCreationRequest = Schemas['ProjectCreationRequest'];
+export type ProjectDeletionSummary = Schemas['ProjectDeletionSummary'];

@@ -1,5 +1,5 @@
-import type { components } from './api.generated';
+import type { Schemas } from './schemas';
 
-export type Role = components['schemas']['Role'];
-export type Member = components['schemas']['ProfileResponse'];
-export type Session = components['schemas']['SessionResponse'];
+export type Role = Schemas['Role'];
+export type Member = Schemas['ProfileResponse'];
+export type Session = Schemas['SessionResponse'];

@@ -1,7 +1,5 @@
-import type { components } from './api.generated';
 import type { ParcelStatus } from './parcel';
-
-type Schemas = components['schemas'];
+import type { Schemas } from './schemas';
 
 export type Directory = Schemas['DirectoryResponse'];
 export type SyncResult = Schemas['SyncResult'];

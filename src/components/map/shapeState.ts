@@ -1,4 +1,4 @@
-import type { ParcelStatus } from '../../types/status';
+import type { ParcelStatus } from '../../types/parcel';
 
 export type ShapeState = { status: ParcelStatus; isPending?: boolean };
 

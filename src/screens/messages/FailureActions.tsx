@@ -15,7 +15,7 @@ import { getOutboxKey } from '../../stores/useOutboxRefresh';
 import { useToast } from '../../stores/useToast';
 import { createStyles, useStyles } from '../../theme';
 import type { OutgoingMessage } from '../../types/message';
-import type { ParcelStatus } from '../../types/status';
+import type { ParcelStatus } from '../../types/parcel';
 import { getFailureAdvice } from './failureAdvice';
 
 export type AdminActions = {

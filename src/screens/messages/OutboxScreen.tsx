@@ -12,7 +12,7 @@ import { useProject } from '../../stores/useProjects';
 import { useMember } from '../../stores/useSession';
 import { createStyles, useStyles } from '../../theme';
 import type { OutgoingMessage } from '../../types/message';
-import type { ParcelStatus } from '../../types/status';
+import type { ParcelStatus } from '../../types/parcel';
 import { OutboxFilters } from './OutboxFilters';
 import { OutboxList } from './OutboxList';
 import { useOutbox } from './useOutbox';

@@ -14,7 +14,7 @@ import { useLiveUpdates } from '../../stores/useLiveUpdates';
 import { useSyncEngine } from '../../stores/useSyncEngine';
 import { useToast } from '../../stores/useToast';
 import type { MessageTemplate, TemplateContext } from '../../types/message';
-import type { ParcelStatus } from '../../types/status';
+import type { ParcelStatus } from '../../types/parcel';
 
 export type TemplateData = { templates: MessageTemplate[]; context: TemplateContext };
 export type TemplateEdit = Partial<Pick<MessageTemplate, 'body' | 'enabled'>>;

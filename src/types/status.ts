@@ -1,3 +1,0 @@
-import type { components } from './api.generated';
-
-export type ParcelStatus = components['schemas']['ParcelStatus'];
