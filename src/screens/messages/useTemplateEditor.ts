@@ -8,7 +8,7 @@ import {
   type TemplateProblem,
   type TemplateValues,
 } from '../../domain/templates';
-import { getTemplateContext, listTemplates, saveTemplate } from '../../services/api/messages';
+import { fetchTemplateContext, fetchTemplates, saveTemplate } from '../../services/api/messages';
 import { useAppContext } from '../../stores/useAppContext';
 import { useLiveUpdates } from '../../stores/useLiveUpdates';
 import { useSyncEngine } from '../../stores/useSyncEngine';
@@ -69,8 +69,8 @@ export function useTemplateEditor(
     queryKey,
     async queryFn(): Promise<TemplateData> {
       const [templates, context] = await Promise.all([
-        listTemplates(api, projectId),
-        getTemplateContext(api, projectId),
+        fetchTemplates(api, projectId),
+        fetchTemplateContext(api, projectId),
       ]);
       return { templates, context };
     },

@@ -38,6 +38,12 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** True when the API itself answered with one of `statuses`. A proxy's answer has no error body. */
+export function hasApiStatus(error: unknown, ...statuses: number[]): error is ApiError {
+  if (!(error instanceof ApiError) || error.body === null) return false;
+  return statuses.some((status) => status === error.status);
+}
+
 /** True when the server could not be reached, as opposed to having refused the request. */
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'networkError', 'timeout');

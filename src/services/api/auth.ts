@@ -1,15 +1,8 @@
 import type { Session } from '../../types/session';
-import { ApiError } from './apiError';
 import type { ApiClient } from './client';
+import { requestSession } from './session';
 
 export type Credentials = { email: string; password: string };
-
-async function requestSession(api: ApiClient, path: string, body?: object): Promise<Session> {
-  const { data, status } = await api.post<Session>(path, body);
-  // A captive portal answers 200 with its own page.
-  if (!data?.refreshToken) throw new ApiError('unexpectedResponse', status);
-  return data;
-}
 
 export function signIn(api: ApiClient, credentials: Credentials): Promise<Session> {
   return requestSession(api, '/auth/login', credentials);

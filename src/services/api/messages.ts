@@ -12,11 +12,14 @@ import type {
 } from '../../types/message';
 import type { ApiClient } from './client';
 
-export async function listTemplates(api: ApiClient, projectId: string): Promise<MessageTemplate[]> {
+export async function fetchTemplates(
+  api: ApiClient,
+  projectId: string,
+): Promise<MessageTemplate[]> {
   return (await api.get<MessageTemplate[]>('/templates', { params: { projectId } })).data;
 }
 
-export async function getTemplateContext(
+export async function fetchTemplateContext(
   api: ApiClient,
   projectId: string,
 ): Promise<TemplateContext> {

@@ -1,4 +1,5 @@
 import type { FilesAdapter, UploadRequest, UploadResponse } from '../../adapters/files';
+import { parseJson } from '../parseJson';
 import { ApiError, createResponseError } from './apiError';
 import type { TokenProvider } from './client';
 
@@ -10,14 +11,6 @@ export type UploadOptions = Pick<UploadRequest, 'file' | 'signal' | 'onProgress'
 export type FileUploader = <ResponseBody>(options: UploadOptions) => Promise<ResponseBody>;
 
 type UploaderOptions = { apiUrl: string; files: FilesAdapter; tokens: TokenProvider };
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 /** The native upload streams from disk and bypasses axios, so it handles a 401 itself. */
 export function createFileUploader({ apiUrl, files, tokens }: UploaderOptions): FileUploader {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '../../adapters/adapters';
 import type { Member, Session } from '../../types/session';
-import { ApiError } from '../api/apiError';
+import { ApiError, hasApiStatus } from '../api/apiError';
 import type { ApiClient, TokenProvider } from '../api/client';
 import { refreshSession, revokeSession } from '../api/session';
 import { createSessionStorage } from './sessionStorage';
@@ -33,11 +33,6 @@ type Credentials = {
 };
 
 type SessionOptions = Pick<Adapters, 'secureStore' | 'crashReporter'> & { anonymousApi: ApiClient };
-
-/** A 401 without the API's error body comes from a proxy and says nothing about the token. */
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status === 401 && error.body !== null;
-}
 
 export function createSessionService(options: SessionOptions): SessionService {
   const { secureStore, crashReporter, anonymousApi } = options;
@@ -86,7 +81,7 @@ export function createSessionService(options: SessionOptions): SessionService {
       publishMember(session.member);
       return session.accessToken;
     } catch (error) {
-      if (current === credentials && isRefusal(error)) await endSession(error.code);
+      if (current === credentials && hasApiStatus(error, 401)) await endSession(error.code);
       throw error;
     } finally {
       current.pendingRefresh = null;

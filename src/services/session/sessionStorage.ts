@@ -1,5 +1,6 @@
 import type { SecureStoreAdapter } from '../../adapters/secureStore';
 import type { Session } from '../../types/session';
+import { createMutex } from '../storage/mutex';
 
 /** One record, so that a token is never paired with another member's profile. */
 export type StoredSession = Pick<Session, 'refreshToken' | 'member'>;
@@ -14,21 +15,18 @@ const SESSION_KEY = 'skydure.session';
 
 export function createSessionStorage(secureStore: SecureStoreAdapter): SessionStorage {
   // Writes run in call order, so a slow write cannot bring back a session after sign-out.
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  const mutex = createMutex();
 
   return {
     async load() {
       const value = await secureStore.getItem(SESSION_KEY);
       return value === null ? null : (JSON.parse(value) as StoredSession);
     },
-    save(session) {
-      const write = previousWrite.then(() =>
+    save: (session) =>
+      mutex.runExclusive(() =>
         session
           ? secureStore.setItem(SESSION_KEY, JSON.stringify(session))
           : secureStore.removeItem(SESSION_KEY),
-      );
-      previousWrite = write.catch(() => undefined);
-      return write;
-    },
+      ),
   };
 }

@@ -2,8 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StorageAdapter, StorageEntry } from '../../adapters/storage';
 import type { Member } from '../../types/session';
+import { parseJson } from '../parseJson';
 import type { Mutex } from './mutex';
-import { findKeys, parseStoredJson, readValues } from './readStorage';
+import { findKeys, readValues } from './readStorage';
 
 /** Describes a project's stored chunks. It is written after them, so the cursor is never ahead. */
 export type ProjectManifest = {
@@ -68,7 +69,7 @@ export function createCacheStorage(
     const values = await readValues(storage, keys);
     const manifests: Record<string, ProjectManifest> = {};
     keys.forEach((key, index) => {
-      const manifest = parseStoredJson<ProjectManifest>(values[index]);
+      const manifest = parseJson<ProjectManifest>(values[index]);
       if (manifest) manifests[key.slice(manifestPrefix.length)] = manifest;
     });
     store.setState({ manifests });
@@ -90,7 +91,7 @@ export function createCacheStorage(
 
     async readRecord<T>(name: string) {
       const [value] = await readValues(storage, [prefix + name]);
-      return parseStoredJson<T>(value);
+      return parseJson<T>(value);
     },
 
     writeRecord: (name, value) =>

@@ -1,6 +1,6 @@
 import type { StorageEntry } from '../../adapters/storage';
 import type { Parcel } from '../../types/parcel';
-import { parseStoredJson } from './readStorage';
+import { parseJson } from '../parseJson';
 
 /** Stored under two keys, so that a status change does not rewrite any geometry. */
 export type ParcelChunk = {
@@ -52,8 +52,8 @@ export function parseChunk(
   geometryValue: string | null | undefined,
   attributesValue: string | null | undefined,
 ): ParcelChunk | null {
-  const geometryPairs = parseStoredJson<[string, Parcel['geometry']][]>(geometryValue);
-  const storedParcels = parseStoredJson<Parcel[]>(attributesValue);
+  const geometryPairs = parseJson<[string, Parcel['geometry']][]>(geometryValue);
+  const storedParcels = parseJson<Parcel[]>(attributesValue);
   if (!geometryValue || !Array.isArray(geometryPairs) || !Array.isArray(storedParcels)) return null;
 
   const geometries = new Map(geometryPairs);

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { StorageAdapter } from '../../adapters/storage';
 import { PARCEL_STATUSES } from '../../domain/status';
 import type { QueueEntry } from '../../types/sync';
-import { findKeys, parseStoredJson, readValues } from './readStorage';
+import { parseJson } from '../parseJson';
+import { findKeys, readValues } from './readStorage';
 
 export type QueueStorage = {
   /** `entries` are in enqueue order. Unreadable entries stay in storage until they are removed. */
@@ -60,7 +61,7 @@ export function createQueueStorage(storage: StorageAdapter, memberUid: string): 
       const entries: QueueEntry[] = [];
       const unreadableIds: string[] = [];
       keys.forEach((key, index) => {
-        const stored = storedEntrySchema.safeParse(parseStoredJson(values[index]));
+        const stored = storedEntrySchema.safeParse(parseJson(values[index]));
         if (stored.success) entries.push(stored.data.entry);
         else unreadableIds.push(key.slice(prefix.length));
       });

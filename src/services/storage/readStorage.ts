@@ -16,14 +16,6 @@ export async function readValues(
   }
 }
 
-export function parseStoredJson<T>(value: string | null | undefined): T | null {
-  try {
-    return JSON.parse(value ?? 'null') as T | null;
-  } catch {
-    return null;
-  }
-}
-
 export async function findKeys(storage: StorageAdapter, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

@@ -1,5 +1,5 @@
 import type { ItemOutcome, QueueEntry, SyncResult } from '../../types/sync';
-import { ApiError } from '../api/apiError';
+import { ApiError, hasApiStatus } from '../api/apiError';
 import { postQueueItems } from '../api/sync';
 import { saveReplica } from './eviction';
 import type { MemberData } from './memberData';
@@ -17,11 +17,6 @@ const MALFORMED_ITEM_RESULT: Omit<SyncResult, 'id'> = {
 
 function getOutcome({ result, reason, messageAlreadySent }: SyncResult): ItemOutcome {
   return { result, reason: messageAlreadySent ? 'messageAlreadySent' : reason };
-}
-
-function isInvalidRequest(error: unknown): boolean {
-  if (!(error instanceof ApiError) || error.body === null) return false;
-  return INVALID_REQUEST_STATUSES.some((status) => status === error.status);
 }
 
 /** Extends the batch to the undos of its changes, whose messages a delayed undo could not stop. */
@@ -42,7 +37,7 @@ async function sendEntries(data: MemberData, entries: QueueEntry[]): Promise<Syn
   try {
     return await postQueueItems(data.api, { memberUid: data.member.uid, items });
   } catch (error) {
-    if (!isInvalidRequest(error)) throw error;
+    if (!hasApiStatus(error, ...INVALID_REQUEST_STATUSES)) throw error;
     if (entries.length > 1) return sendEntries(data, entries.slice(0, entries.length / 2));
     return items.map(({ id }) => ({ id, ...MALFORMED_ITEM_RESULT }));
   }

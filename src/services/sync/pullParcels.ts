@@ -1,12 +1,6 @@
-import { ApiError } from '../api/apiError';
 import { fetchParcelPage } from '../api/sync';
 import { saveReplica } from './eviction';
 import type { MemberData } from './memberData';
-
-export function isProjectNotFound(error: unknown): boolean {
-  // A 404 without the API's error body comes from a proxy and must not delete anything.
-  return error instanceof ApiError && error.status === 404 && error.body !== null;
-}
 
 export async function discardProject(data: MemberData, projectId: string): Promise<void> {
   await data.cacheStorage.removeProject(projectId);

@@ -1,10 +1,11 @@
 import { hasTeamAccess } from '../../domain/membership';
 import { COMPLETE_PERCENT } from '../../domain/progress';
 import type { Project } from '../../types/project';
+import { hasApiStatus } from '../api/apiError';
 import { fetchDirectory, fetchProjects } from '../api/sync';
 import { flushQueueBatch } from './flushQueue';
 import type { MemberData } from './memberData';
-import { discardProject, isProjectNotFound, pullParcelPage } from './pullParcels';
+import { discardProject, pullParcelPage } from './pullParcels';
 import type { Scheduler, SyncTask } from './scheduler';
 
 /** Each resolves when its work has finished or failed. Failed work is retried with backoff. */
@@ -76,7 +77,7 @@ export function createSyncTasks(
         try {
           return await pullParcelPage(data, projectId);
         } catch (error) {
-          if (!isProjectNotFound(error)) throw error;
+          if (!hasApiStatus(error, 404)) throw error;
           await discardProject(data, projectId);
           return DONE;
         }
