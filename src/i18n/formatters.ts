@@ -12,6 +12,10 @@ export type Formatters = {
   formatPyeongValue(areaM2: AreaM2): string;
   /** "1,204평" */
   formatPyeong(areaM2: AreaM2): string;
+  /** "602 / 1,204평" */
+  formatPyeongShare(partM2: AreaM2, totalM2: AreaM2): string;
+  /** "1,156,300평 · 382.2 ha" */
+  formatPyeongAndHectares(areaM2: AreaM2): string;
   /** "3,980 m²" */
   formatSquareMeters(areaM2: AreaM2): string;
   /** "382.2 ha" */
@@ -36,6 +40,10 @@ const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 export function createFormatters(t: TFunction, getCurrentTime: () => number): Formatters {
   const formatNumber = (value: number): string => NUMBER_FORMAT.format(value);
   const formatPyeongValue = (areaM2: AreaM2): string => formatNumber(convertToPyeong(areaM2));
+  const formatPyeong = (areaM2: AreaM2): string =>
+    t('units.pyeongArea', { value: formatPyeongValue(areaM2) });
+  const formatHectares = (areaM2: AreaM2): string =>
+    `${formatNumber(convertToHectares(areaM2))} ha`;
   const formatDate = (date: DateInput): string => dayjs(date).format(t('dates.shortFormat'));
   const formatTime = (time: DateInput): string => dayjs(time).format('HH:mm');
 
@@ -53,9 +61,12 @@ export function createFormatters(t: TFunction, getCurrentTime: () => number): Fo
   return {
     formatNumber,
     formatPyeongValue,
-    formatPyeong: (areaM2) => t('units.pyeongArea', { value: formatPyeongValue(areaM2) }),
+    formatPyeong,
+    formatPyeongShare: (partM2, totalM2) =>
+      `${formatPyeongValue(partM2)} / ${formatPyeong(totalM2)}`,
+    formatPyeongAndHectares: (areaM2) => `${formatPyeong(areaM2)} · ${formatHectares(areaM2)}`,
     formatSquareMeters: (areaM2) => `${formatNumber(roundSquareMeters(areaM2))} m²`,
-    formatHectares: (areaM2) => `${formatNumber(convertToHectares(areaM2))} ha`,
+    formatHectares,
     formatDate,
     formatFullDate: (date) => dayjs(date).format(t('dates.fullFormat')),
     formatDateRange,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslateError } from '../../i18n/translateError';
 import { useIsConnected } from '../../stores/useIsConnected';
 import { useToast } from '../../stores/useToast';
@@ -44,7 +45,7 @@ export function OwnerPhoneForm({ onClose, onSaved, ...target }: OwnerPhoneFormPr
     <Sheet
       isVisible
       title={t('phone.title')}
-      subtitle={[parcel.ownerName, parcel.displayLabel].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([parcel.ownerName, parcel.displayLabel])}
       onClose={onClose}
       footer={footer}
     >

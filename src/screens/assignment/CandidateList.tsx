@@ -7,6 +7,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { UNASSIGNED } from '../../domain/assignment';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { AssignmentCandidates, AssignmentRequest } from '../../types/assignment';
 
@@ -83,9 +84,10 @@ export function CandidateList({
             <OptionRow
               key={id}
               label={name}
-              description={[workTeamName, t('assign.load', { area: formatPyeong(load.areaM2) })]
-                .filter(Boolean)
-                .join(' · ')}
+              description={joinDetails([
+                workTeamName,
+                t('assign.load', { area: formatPyeong(load.areaM2) }),
+              ])}
               leading={<Avatar name={name} />}
               isSelected={selectedId === id}
               onPress={() => onSelect({ id, name, fields })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Checkbox } from '../../components/Checkbox';
 import { StatusBadge } from '../../components/StatusBadge';
 import { getHolderId } from '../../domain/assignment';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, useStyles } from '../../theme';
 import type { Parcel } from '../../types/parcel';
@@ -34,7 +35,7 @@ export const SelectionRow = memo(function SelectionRow({
     <View style={styles.row}>
       <Checkbox
         label={parcel.displayLabel}
-        description={details.filter(Boolean).join(' · ')}
+        description={joinDetails(details)}
         isChecked={isSelected}
         onChange={(isChecked) => onChange([parcel], isChecked)}
         trailing={<StatusBadge status={parcel.status} />}

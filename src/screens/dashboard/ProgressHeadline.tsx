@@ -14,7 +14,7 @@ type ProgressHeadlineProps = { progress: Progress };
 export function ProgressHeadline({ progress }: ProgressHeadlineProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const styles = useStyles(makeStyles);
-  const { formatHectares, formatPyeong, formatPyeongValue } = useFormatters();
+  const { formatHectares, formatPyeongShare } = useFormatters();
   const { progressPercent, statusTotals, totalAreaM2 } = progress;
 
   return (
@@ -32,7 +32,7 @@ export function ProgressHeadline({ progress }: ProgressHeadlineProps): ReactElem
           </Text>
         </Text>
         <Text variant="secondary" color="onHeaderSecondary" align="right" style={styles.area}>
-          {`${formatPyeongValue(statusTotals.completed.areaM2)} / ${formatPyeong(totalAreaM2)}\n`}
+          {`${formatPyeongShare(statusTotals.completed.areaM2, totalAreaM2)}\n`}
           {t('totalArea', { area: formatHectares(totalAreaM2) })}
         </Text>
       </View>

@@ -21,7 +21,7 @@ export const ProgressRow = memo(function ProgressRow({
   totalAreaM2,
 }: ProgressRowProps): ReactElement {
   const styles = useStyles(makeStyles);
-  const { formatPyeong, formatPyeongValue } = useFormatters();
+  const { formatPyeongShare } = useFormatters();
   return (
     <View accessible testID={`progress-${name}`} style={styles.row}>
       <View style={styles.figures}>
@@ -29,9 +29,7 @@ export const ProgressRow = memo(function ProgressRow({
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          <Text variant="secondary">
-            {`${formatPyeongValue(completedAreaM2)} / ${formatPyeong(totalAreaM2)}`}
-          </Text>
+          <Text variant="secondary">{formatPyeongShare(completedAreaM2, totalAreaM2)}</Text>
         </View>
         <Text variant="bodyStrong">{`${progressPercent}%`}</Text>
       </View>

@@ -15,7 +15,7 @@ type DoneStepProps = { job: ImportJob; onOpenMap(): void };
 
 export function DoneStep({ job, onOpenMap }: DoneStepProps): ReactElement {
   const { t } = useTranslation('import');
-  const { formatNumber, formatPyeong, formatHectares } = useFormatters();
+  const { formatNumber, formatPyeongAndHectares } = useFormatters();
   const syncEngine = useSyncEngine();
   const { projectId, diff, areaM2, messageCount } = job;
   const removedCount = job.removeMissing ? (diff?.removableCount ?? 0) : 0;
@@ -34,7 +34,7 @@ export function DoneStep({ job, onOpenMap }: DoneStepProps): ReactElement {
         illustration="map"
         badge="success"
         title={t('done.title', { count: job.parcelsOk })}
-        message={`${formatPyeong(areaM2)} · ${formatHectares(areaM2)}`}
+        message={formatPyeongAndHectares(areaM2)}
       />
       {diff && (diff.addedCount < job.parcelsOk || removedCount > 0) && (
         <FigureStrip

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { ImportJob } from '../../types/import';
 import { type ImportStep, StepIndicator } from './StepIndicator';
 
@@ -20,7 +21,7 @@ export function ImportHeader({ step, job, ...headerProps }: ImportHeaderProps): 
   return (
     <Header
       title={t('title')}
-      subtitle={[job?.fileName, rowCountLabel].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([job?.fileName, rowCountLabel])}
       onBack={() => navigation.goBack()}
       {...headerProps}
     >

@@ -29,12 +29,12 @@ function isNearMiddleRow({ centroid }: MapShape, shapes: MapShape[]): boolean {
 
 export function PreviewMapCard({ job }: PreviewMapCardProps): ReactElement {
   const { t } = useTranslation(['import', 'common']);
-  const { formatPyeong, formatHectares } = useFormatters();
+  const { formatPyeongAndHectares } = useFormatters();
   const styles = useStyles(makeStyles);
   const { data: shapes, isError, refetch } = usePreviewShapes(job);
   const [isExpanded, setIsExpanded] = useState(false);
   const collapseMap = (): void => setIsExpanded(false);
-  const areaLabel = `${formatPyeong(job.areaM2)} · ${formatHectares(job.areaM2)}`;
+  const areaLabel = formatPyeongAndHectares(job.areaM2);
 
   return (
     <Card isFlush>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components/Icon';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { Tone } from '../../theme';
 import type { ImportDetails, ImportJob } from '../../types/import';
 
@@ -14,7 +15,7 @@ export type RowDescription = { title: string; message: string; tone: Tone; icon:
 export type PreviewRow = (t: TFunction<'import'>) => RowDescription;
 
 function formatTitle(t: TFunction<'import'>, item: { row: number; label: string }): string {
-  return [t('rows.number', { row: item.row }), item.label].filter(Boolean).join(' · ');
+  return joinDetails([t('rows.number', { row: item.row }), item.label]);
 }
 
 export function buildPreviewRows(

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, type Tone, useStyles } from '../../theme';
 import type { MessageState, OutgoingMessage } from '../../types/message';
@@ -19,10 +20,6 @@ const STATE_BADGES: Record<MessageState, { tone: Tone; icon: IconName }> = {
   failed: { tone: 'danger', icon: 'alert-circle' },
   cancelled: { tone: 'neutral', icon: 'close-circle' },
 };
-
-function joinParts(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function MessageCard({ message, children }: MessageCardProps): ReactElement {
   const { t } = useTranslation('messages');
@@ -39,7 +36,7 @@ export function MessageCard({ message, children }: MessageCardProps): ReactEleme
     <Card testID="message-card" style={styles.card}>
       <View style={styles.titleRow}>
         <Text variant="subheading" numberOfLines={4} style={styles.title}>
-          {joinParts(message.ownerName, message.parcel.displayLabel)}
+          {joinDetails([message.ownerName, message.parcel.displayLabel])}
         </Text>
         <Badge label={t(`outbox.states.${state}`)} {...STATE_BADGES[state]} />
       </View>
@@ -53,7 +50,7 @@ export function MessageCard({ message, children }: MessageCardProps): ReactEleme
             {' · '}
           </>
         )}
-        {joinParts(isAddressed ? message.toMasked : null, timing)}
+        {joinDetails([isAddressed ? message.toMasked : null, timing])}
       </Text>
       {state === 'cancelled' && <Text variant="secondary">{t('outbox.advice.cancelled')}</Text>}
       {children}

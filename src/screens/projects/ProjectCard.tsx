@@ -16,9 +16,9 @@ type ProjectCardProps = { project: DisplayedProject; isOnline: boolean; onPress(
 export function ProjectCard({ project, isOnline, onPress }: ProjectCardProps): ReactElement {
   const { t } = useTranslation('projects');
   const styles = useStyles(makeStyles);
-  const { formatPyeong, formatPyeongValue, formatSchedule } = useFormatters();
+  const { formatPyeongShare, formatSchedule } = useFormatters();
   const areas = mapStatuses((status) => project.statusTotals[status].areaM2);
-  const areaLabel = `${formatPyeongValue(areas.completed)} / ${formatPyeong(project.totalAreaM2)}`;
+  const areaLabel = formatPyeongShare(areas.completed, project.totalAreaM2);
 
   return (
     <Card onPress={onPress}>

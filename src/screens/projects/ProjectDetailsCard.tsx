@@ -14,7 +14,7 @@ type ProjectDetailsCardProps = { project: Project };
 /** The read-only counterpart of project setup, for members who cannot open that screen. */
 export function ProjectDetailsCard({ project }: ProjectDetailsCardProps): ReactElement {
   const { t } = useTranslation('projects');
-  const { formatDateRange, formatHectares, formatPyeong } = useFormatters();
+  const { formatDateRange, formatPyeongAndHectares } = useFormatters();
   const workTeamName = useDirectory().getWorkTeamName(project.workTeamId);
   const { totalAreaM2 } = project;
 
@@ -27,10 +27,7 @@ export function ProjectDetailsCard({ project }: ProjectDetailsCardProps): ReactE
         label={t('more.period')}
         value={formatDateRange(project.startDate, project.endDate)}
       />
-      <DetailRow
-        label={t('more.totalArea')}
-        value={`${formatPyeong(totalAreaM2)} · ${formatHectares(totalAreaM2)}`}
-      />
+      <DetailRow label={t('more.totalArea')} value={formatPyeongAndHectares(totalAreaM2)} />
       {workTeamName && <DetailRow label={t('setup.workTeam')} value={workTeamName} />}
     </Card>
   );

@@ -5,6 +5,7 @@ import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Invitation, TeamOverview } from '../../types/team';
 import { InvitationSheet } from './InvitationSheet';
@@ -23,9 +24,7 @@ export function InvitationList({ overview }: InvitationListProps): ReactElement 
   function describeInvitation(invitation: Invitation): string {
     const { role, isUsable, expiresAt } = invitation;
     const validity = isUsable && t('invitations.validUntil', { date: formatDate(expiresAt) });
-    return [t(`common:roles.${role}`), describeScope(invitation), validity]
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails([t(`common:roles.${role}`), describeScope(invitation), validity]);
   }
 
   if (overview.invitations.length === 0) {

@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useMember } from '../../stores/useSession';
 import type { TeamMember, TeamOverview } from '../../types/team';
 import { ROLES } from './access';
@@ -42,7 +43,7 @@ export function MemberList({ overview }: MemberListProps): ReactElement {
         key={uid}
         leading={<Avatar name={displayName} isHighlighted={uid === ownUid} />}
         title={uid === ownUid ? `${displayName} (${t('members.self')})` : displayName}
-        subtitle={[describeScope(member), email].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([describeScope(member), email])}
         onPress={() => setSelectedUid(uid)}
       />
     );

@@ -9,6 +9,7 @@ import { STATUS_ICONS } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getNextStatus } from '../../../domain/status';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createStyles, useStyles, useTheme } from '../../../theme';
 import type { DisplayedParcel, Parcel } from '../../../types/parcel';
@@ -32,7 +33,7 @@ export const ParcelRow = memo(function ParcelRow(props: ParcelRowProps): ReactEl
   const { status } = parcel;
   const nextStatus = getNextStatus(status);
   const actionLabel = status === 'completed' ? null : t(`advanceFrom.${status}`);
-  const details = [parcel.ownerName, parcel.crop].filter(Boolean).join(' · ');
+  const details = joinDetails([parcel.ownerName, parcel.crop]);
   // Hidden at rest, since its colour would fringe the card's rounded corners.
   const opacity = translateX.interpolate({ inputRange: [0, 1], outputRange: [0, 1] });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDirectory } from '../../../stores/useDirectory';
 import { useMember } from '../../../stores/useSession';
@@ -19,14 +20,12 @@ export function ParcelDetails({ parcel }: ParcelDetailsProps): ReactElement {
   const { role } = useMember();
   const { areaM2, assignee, assignedTeam } = parcel;
   const phone = role === 'collaborator' ? null : (parcel.ownerPhoneMasked ?? t('sheet.noPhone'));
-  const names = [getWorkTeamName(assignedTeam), getMemberName(assignee)].filter(Boolean);
+  const names = [getWorkTeamName(assignedTeam), getMemberName(assignee)];
   const isAssigned = assignee !== null || assignedTeam !== null;
 
   return (
     <View>
-      <Text variant="secondary">
-        {[parcel.ownerName, phone, parcel.crop].filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="secondary">{joinDetails([parcel.ownerName, phone, parcel.crop])}</Text>
       <View style={styles.row}>
         <View style={styles.area}>
           <Text variant="title" style={styles.pyeong}>
@@ -38,7 +37,7 @@ export function ParcelDetails({ parcel }: ParcelDetailsProps): ReactElement {
           </Text>
         </View>
         <Text variant="secondary" numberOfLines={1} style={styles.assignment}>
-          {isAssigned ? names.join(' · ') : t('sheet.unassigned')}
+          {isAssigned ? joinDetails(names) : t('sheet.unassigned')}
         </Text>
       </View>
       {parcel.parcelNo !== parcel.displayLabel && (
