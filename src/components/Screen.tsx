@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ManualRefresh } from '../hooks/useManualRefresh';
 import { createStyles, useStyles, useTheme } from '../theme';
 import { useBottomInset } from './useBottomInset';
 
@@ -18,7 +19,7 @@ type ScreenProps = {
    * "fill" gives the bare remaining space to a map or a virtualised list.
    */
   layout?: 'scroll' | 'scrollWithHeader' | 'fill';
-  refresh?: { isRefreshing: boolean; onRefresh(): void };
+  refresh?: ManualRefresh;
   children?: ReactNode;
 };
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { createTally, summarizeTally } from '../../domain/progress';
+import { useManualRefresh, type ManualRefresh } from '../../hooks/useManualRefresh';
 import { isConnectionError } from '../../services/api/apiError';
 import { useDirectory } from '../../stores/useDirectory';
 import { useIsLive } from '../../stores/useLiveUpdates';
@@ -23,14 +24,13 @@ export type DashboardModel = {
   connectionState: ConnectionState;
   workTeamId: string | null;
   setWorkTeamId(workTeamId: string | null): void;
-  refresh: { isRefreshing: boolean; onRefresh(): void };
+  refresh: ManualRefresh;
 };
 
 const EMPTY_PROGRESS = summarizeTally(createTally());
 
 export function useDashboard(projectId: string): DashboardModel {
   const [chosenWorkTeamId, setWorkTeamId] = useState<string | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { workTeams } = useDirectory();
   // The filter lapses if its work team is deleted.
   const workTeamId = workTeams.find(({ id }) => id === chosenWorkTeamId)?.id ?? null;
@@ -51,11 +51,9 @@ export function useDashboard(projectId: string): DashboardModel {
     return isLive && !query.error ? 'live' : 'connecting';
   }
 
-  async function refreshFigures(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), workTeamId !== null && workTeamQuery.refetch()]);
-    setIsRefreshing(false);
-  }
+  const refresh = useManualRefresh(() =>
+    Promise.all([query.refetch(), workTeamId !== null && workTeamQuery.refetch()]),
+  );
 
   return {
     title: listedProject?.name ?? project?.name ?? '',
@@ -66,6 +64,6 @@ export function useDashboard(projectId: string): DashboardModel {
     connectionState: getConnectionState(),
     workTeamId,
     setWorkTeamId,
-    refresh: { isRefreshing, onRefresh: () => void refreshFigures() },
+    refresh,
   };
 }

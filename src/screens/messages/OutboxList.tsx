@@ -62,8 +62,8 @@ export function OutboxList({ projectId, outbox, adminActions }: OutboxListProps)
         keyboardShouldPersistTaps="handled"
         onEndReached={outbox.loadNextPage}
         onEndReachedThreshold={1}
-        refreshing={outbox.isRefreshing}
-        onRefresh={outbox.refreshMessages}
+        refreshing={outbox.refresh.isRefreshing}
+        onRefresh={outbox.refresh.onRefresh}
       />
     </>
   );

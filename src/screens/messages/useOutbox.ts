@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import { useManualRefresh, type ManualRefresh } from '../../hooks/useManualRefresh';
 import { listMessages } from '../../services/api/messages';
 import { useAppContext } from '../../stores/useAppContext';
 import { useOutboxCounts } from '../../stores/useOutboxCounts';
@@ -25,8 +26,7 @@ export type Outbox = {
   isFiltered: boolean;
   hasNextPage: boolean;
   loadNextPage(): void;
-  isRefreshing: boolean;
-  refreshMessages(): Promise<void>;
+  refresh: ManualRefresh;
 };
 
 const SEARCH_DELAY_MS = 300;
@@ -38,7 +38,6 @@ export function useOutbox(projectId: string): Outbox {
   const [stateFilter, setStateFilter] = useState<StateFilter>('all');
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const state = stateFilter === 'all' ? undefined : stateFilter;
 
   const queryKey = [...getOutboxKey(projectId), 'pages', { state, search }];
@@ -53,6 +52,7 @@ export function useOutbox(projectId: string): Outbox {
   const counts = useOutboxCounts({ projectId, search });
   const messages = useMemo(() => pages.data?.pages.flatMap((page) => page.messages), [pages.data]);
   const refetchAll = (): Promise<unknown> => Promise.all([pages.refetch(), counts.refetch()]);
+  const refresh = useManualRefresh(refetchAll);
 
   return {
     query: {
@@ -71,11 +71,6 @@ export function useOutbox(projectId: string): Outbox {
     loadNextPage() {
       if (pages.hasNextPage && !pages.isFetchingNextPage) void pages.fetchNextPage();
     },
-    isRefreshing,
-    async refreshMessages() {
-      setIsRefreshing(true);
-      await refetchAll();
-      setIsRefreshing(false);
-    },
+    refresh,
   };
 }

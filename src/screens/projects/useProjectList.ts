@@ -1,20 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Figure } from '../../components/FigureStrip';
+import { useManualRefresh, type ManualRefresh } from '../../hooks/useManualRefresh';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ProjectListState } from '../../services/sync/projectList';
 import { useProjects } from '../../stores/useProjects';
 import { useMember } from '../../stores/useSession';
 import { useSyncState } from '../../stores/useSyncState';
 
-export type ProjectListModel = ProjectListState & {
-  figures: Figure[];
-  isOnline: boolean;
-  hasSyncIssues: boolean;
-  isRefreshing: boolean;
-  onRefresh(): void;
-};
+export type ProjectListModel = ProjectListState &
+  ManualRefresh & {
+    figures: Figure[];
+    isOnline: boolean;
+    hasSyncIssues: boolean;
+  };
 
 const UNKNOWN_FIGURE = '–';
 
@@ -24,7 +23,7 @@ export function useProjectList(): ProjectListModel {
   const { role } = useMember();
   const listState = useProjects();
   const { isOnline, issueCount, pendingCount, syncNow } = useSyncState();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useManualRefresh(syncNow);
 
   const { projects, loadState } = listState;
   const parcelCount = projects.reduce((sum, project) => sum + project.parcelCount, 0);
@@ -46,6 +45,7 @@ export function useProjectList(): ProjectListModel {
 
   return {
     ...listState,
+    ...refresh,
     figures: [
       { label: t('list.projectCount'), value: formatCount(projects.length) },
       { label: t('list.openParcelCount'), value: formatCount(parcelCount - completedCount) },
@@ -53,10 +53,5 @@ export function useProjectList(): ProjectListModel {
     ],
     isOnline,
     hasSyncIssues: issueCount > 0,
-    isRefreshing,
-    onRefresh() {
-      setIsRefreshing(true);
-      void syncNow().finally(() => setIsRefreshing(false));
-    },
   };
 }
