@@ -10,7 +10,6 @@ type ChoiceRowProps = {
   label: string;
   description?: string;
   isChecked: boolean;
-  isDisabled?: boolean;
   onPress(): void;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -25,13 +24,8 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
       accessibilityLabel={props.label}
       accessibilityHint={props.description}
       aria-checked={props.isChecked}
-      disabled={props.isDisabled}
       onPress={() => props.onPress()}
-      style={[
-        styles.row,
-        props.role === 'radio' && styles.radioRow,
-        props.isDisabled && styles.disabled,
-      ]}
+      style={[styles.row, props.role === 'radio' && styles.radioRow]}
     >
       {props.leading}
       <View style={styles.labels}>
@@ -52,6 +46,5 @@ const makeStyles = createStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.xs,
   },
   radioRow: { minHeight: sizes.button, paddingVertical: spacing.sm },
-  disabled: { opacity: 0.5 },
   labels: { flex: 1 },
 }));

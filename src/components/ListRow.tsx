@@ -17,7 +17,6 @@ type ListRowProps = {
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?(): void;
-  testID?: string;
 };
 
 export function ListRow({
@@ -29,7 +28,6 @@ export function ListRow({
   trailing,
   isDestructive,
   onPress,
-  testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
@@ -58,14 +56,10 @@ export function ListRow({
   );
 
   if (!onPress) {
-    return (
-      <View testID={testID} style={styles.row}>
-        {content}
-      </View>
-    );
+    return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable testID={testID} onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -12,8 +12,6 @@ type ScreenProps = {
   banner?: ReactNode;
   /** The bottom action bar; it stays above the keyboard. */
   footer?: ReactNode;
-  /** Draws the footer on the screen's background instead of on a bar. */
-  isFooterPlain?: boolean;
   /**
    * "scroll" pads and scrolls the content. "scrollWithHeader" scrolls a tall header with it.
    * "fill" gives the bare remaining space to a map or a virtualised list.
@@ -27,7 +25,6 @@ export function Screen({
   header,
   banner,
   footer,
-  isFooterPlain,
   layout = 'scroll',
   refresh,
   children,
@@ -66,13 +63,7 @@ export function Screen({
         </ScrollView>
       )}
       {footer ? (
-        <View
-          style={[
-            styles.footer,
-            !isFooterPlain && styles.footerBar,
-            { paddingBottom: Math.max(bottomInset, spacing.md) },
-          ]}
-        >
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
           {footer}
         </View>
       ) : null}
@@ -86,6 +77,12 @@ const makeStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
-  footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

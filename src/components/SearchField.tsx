@@ -11,7 +11,6 @@ type SearchFieldProps = {
   value: string;
   onChangeText(value: string): void;
   placeholder: string;
-  accessibilityLabel?: string;
   /** Uses the input colour, which stays visible on a card or a sheet. */
   isOnSurface?: boolean;
 };
@@ -22,7 +21,6 @@ export function SearchField({
   value,
   onChangeText,
   placeholder,
-  accessibilityLabel = placeholder,
   isOnSurface,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +31,7 @@ export function SearchField({
       <Icon name="search" />
       <TextInput
         role="searchbox"
-        accessibilityLabel={accessibilityLabel}
+        accessibilityLabel={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

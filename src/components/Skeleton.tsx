@@ -3,11 +3,11 @@ import { Animated, type DimensionValue } from 'react-native';
 
 import { useTheme } from '../theme';
 
-type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
+type SkeletonProps = { width?: DimensionValue; height?: number };
 
 const PULSE_DURATION_MS = 700;
 
-export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonProps): ReactElement {
+export function Skeleton({ width = '100%', height = 16 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -21,7 +21,7 @@ export function Skeleton({ width = '100%', height = 16, radius = 8 }: SkeletonPr
 
   return (
     <Animated.View
-      style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors.border }}
+      style={{ width, height, opacity, borderRadius: 8, backgroundColor: colors.border }}
     />
   );
 }

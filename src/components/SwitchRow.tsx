@@ -9,7 +9,6 @@ type SwitchRowProps = {
   description?: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 };
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {

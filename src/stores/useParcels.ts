@@ -17,10 +17,8 @@ export function useProjectParcels(projectId: string): ProjectParcelsState {
 }
 
 /** Renders again only when this parcel changes. */
-export function useParcel(projectId: string, parcelId: string | null): DisplayedParcel | undefined {
-  return useStore(useObservedStore(projectId), ({ getParcel }) =>
-    parcelId === null ? undefined : getParcel(parcelId),
-  );
+export function useParcel(projectId: string, parcelId: string): DisplayedParcel | undefined {
+  return useStore(useObservedStore(projectId), ({ getParcel }) => getParcel(parcelId));
 }
 
 export function useParcelActions(projectId: string): ParcelActions {

@@ -13,11 +13,11 @@ import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
 import { type OwnerPhoneTarget, useOwnerPhoneForm } from './useOwnerPhoneForm';
 
-export type OwnerPhoneFormProps = OwnerPhoneTarget & { onClose(): void; onSaved?(): void };
+export type OwnerPhoneFormProps = OwnerPhoneTarget & { onClose(): void };
 
 const MAX_PHONE_INPUT_LENGTH = 20;
 
-export function OwnerPhoneForm({ onClose, onSaved, ...target }: OwnerPhoneFormProps): ReactElement {
+export function OwnerPhoneForm({ onClose, ...target }: OwnerPhoneFormProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const translateError = useTranslateError();
   const showToast = useToast();
@@ -26,7 +26,6 @@ export function OwnerPhoneForm({ onClose, onSaved, ...target }: OwnerPhoneFormPr
   const [parcel] = useState(target.parcel);
   const form = useOwnerPhoneForm({ ...target, parcel }, ({ isResent }) => {
     showToast({ message: t(isResent ? 'phone.savedAndResent' : 'phone.saved'), tone: 'success' });
-    onSaved?.();
     onClose();
   });
 

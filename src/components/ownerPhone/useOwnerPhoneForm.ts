@@ -15,7 +15,7 @@ export type OwnerPhoneTarget = {
   message?: OutgoingMessage;
 };
 
-type OwnerPhoneForm = {
+type OwnerPhoneFormModel = {
   phone: string;
   changePhone(text: string): void;
   isPhoneRefused: boolean;
@@ -45,7 +45,7 @@ function useFailedMessage({
 export function useOwnerPhoneForm(
   target: OwnerPhoneTarget,
   onSaved: (response: OwnerPhoneResponse) => void,
-): OwnerPhoneForm {
+): OwnerPhoneFormModel {
   const { api, queryClient } = useAppContext();
   const { pullParcels } = useSyncEngine();
   const { projectId, parcel } = target;

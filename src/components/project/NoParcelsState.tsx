@@ -1,8 +1,7 @@
-import { type NavigationProp, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RootStackParamList } from '../../navigation/routes';
 import { isConnectionError } from '../../services/api/apiError';
 import type { ProjectParcelsState } from '../../services/sync/projectParcels';
 import { useMember } from '../../stores/useSession';
@@ -17,7 +16,7 @@ type NoParcelsStateProps = { projectId: string; parcels: ProjectParcelsState };
 /** Says why a project has no parcels on this phone, and what to do next. */
 export function NoParcelsState({ projectId, parcels }: NoParcelsStateProps): ReactElement {
   const { t } = useTranslation(['field', 'common', 'projects']);
-  const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+  const navigation = useNavigation();
   const { role } = useMember();
   const engine = useSyncEngine();
   const { loadState, error } = parcels;

@@ -1,9 +1,8 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RootStackParamList } from '../../navigation/routes';
 import { type SyncState, useSyncState } from '../../stores/useSyncState';
 import { createStyles, type Tone, useStyles, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
@@ -34,7 +33,7 @@ function getBannerContent(state: SyncState, t: TFunction<'settings'>): BannerCon
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('settings');
-  const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+  const navigation = useNavigation();
   const styles = useStyles(makeStyles);
   const { tones } = useTheme();
   const content = getBannerContent(useSyncState(), t);

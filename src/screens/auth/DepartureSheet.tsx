@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
+import { hasTeamAccess } from '../../domain/membership';
 import { useTranslateError } from '../../i18n/translateError';
 import { hasErrorCode } from '../../services/api/apiError';
 import { useMember } from '../../stores/useSession';
@@ -26,12 +27,11 @@ export function DepartureSheet({
 }: DepartureSheetProps): ReactElement {
   const { t } = useTranslation('auth');
   const translateError = useTranslateError();
-  const { active, teamId } = useMember();
+  const canSync = hasTeamAccess(useMember());
   const { pendingCount, syncNow } = useSyncState();
   const errorMessage = hasErrorCode(request.error, 'lastAdmin')
     ? t('account.lastAdmin')
     : request.error && translateError(request.error);
-  const canSync = active && teamId !== null;
 
   return (
     <ConfirmSheet
