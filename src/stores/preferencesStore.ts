@@ -3,9 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '../adapters/adapters';
 
+export const LANGUAGE_PREFERENCES = ['system', 'ko', 'en'] as const;
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
-  language: z.enum(['system', 'ko', 'en']).catch('system'),
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
+  theme: z.enum(THEME_PREFERENCES).catch('system'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

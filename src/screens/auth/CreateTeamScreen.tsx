@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
@@ -11,7 +12,6 @@ import { Screen } from '../../components/Screen';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createTeam } from '../../services/api/auth';
-import { FormIntro } from './FormIntro';
 import { createNameSchema } from './formSchemas';
 import { useSessionForm } from './useSessionForm';
 

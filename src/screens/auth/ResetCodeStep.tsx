@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
@@ -13,7 +14,6 @@ import { useTranslateError } from '../../i18n/translateError';
 import { confirmPasswordReset, requestPasswordReset } from '../../services/api/auth';
 import { useAppContext } from '../../stores/useAppContext';
 import { useToast } from '../../stores/useToast';
-import { FormIntro } from './FormIntro';
 import { addPasswordPolicy, createCodeSchema } from './formSchemas';
 import { CODE_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';

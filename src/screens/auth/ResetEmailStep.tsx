@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
@@ -14,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { useTranslateError } from '../../i18n/translateError';
 import { requestPasswordReset } from '../../services/api/auth';
 import { useAppContext } from '../../stores/useAppContext';
-import { FormIntro } from './FormIntro';
 import { createEmailSchema } from './formSchemas';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
 import { InlineError } from '../../components/InlineError';
@@ -12,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { RootScreenProps } from '../../navigation/routes';
 import { signUp } from '../../services/api/auth';
-import { FormIntro } from './FormIntro';
 import { addPasswordPolicy, createEmailSchema, createNameSchema } from './formSchemas';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { FormIntro } from '../../components/FormIntro';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -9,7 +10,6 @@ import { Screen } from '../../components/Screen';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ImportJob } from '../../types/import';
 import { ImportHeader } from './ImportHeader';
-import { StepIntro } from './StepIntro';
 
 type FileStepProps = { previousJob: ImportJob | null; onPickFile(): void };
 
@@ -28,7 +28,7 @@ export function FileStep({ previousJob, onPickFile }: FileStepProps): ReactEleme
       header={<ImportHeader step="file" />}
       footer={<Button label={t('file.pick')} icon="folder-open-outline" onPress={onPickFile} />}
     >
-      <StepIntro title={t('file.title')} message={t('file.message')} />
+      <FormIntro heading={t('file.title')} description={t('file.message')} />
       {previousJob?.state === 'confirmed' && (
         <Notice
           tone="success"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { FormIntro } from '../../components/FormIntro';
 import { InlineError } from '../../components/InlineError';
 import { Screen } from '../../components/Screen';
 import { ATTRIBUTE_FIELDS } from '../../domain/columnMap';
@@ -13,7 +14,6 @@ import { AttributeColumnField } from './AttributeColumnField';
 import { DiscardButton } from './DiscardButton';
 import { ImportHeader } from './ImportHeader';
 import { KeyColumnField } from './KeyColumnField';
-import { StepIntro } from './StepIntro';
 import { useMapping } from './useMapping';
 
 type MappingStepProps = { job: ImportJob; onPickFile(): void };
@@ -39,9 +39,9 @@ export function MappingStep({ job, onPickFile }: MappingStepProps): ReactElement
       header={<ImportHeader job={job} step="mapping" trailing={<DiscardButton job={job} />} />}
       footer={footer}
     >
-      <StepIntro
-        title={t('mapping.title')}
-        message={t(job.state === 'needsMapping' ? 'mapping.keyNotFound' : 'mapping.suggested')}
+      <FormIntro
+        heading={t('mapping.title')}
+        description={t(job.state === 'needsMapping' ? 'mapping.keyNotFound' : 'mapping.suggested')}
       />
       <Card isFlush>
         <KeyColumnField

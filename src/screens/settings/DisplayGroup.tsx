@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
+import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '../../stores/preferencesStore';
 import { usePreferences } from '../../stores/usePreferences';
-
-const LANGUAGES = ['system', 'ko', 'en'] as const;
-const THEMES = ['system', 'light', 'dark'] as const;
 
 export function DisplayGroup(): ReactElement {
   const { t } = useTranslation('settings');
@@ -33,7 +31,10 @@ export function DisplayGroup(): ReactElement {
       <OptionSheet
         isVisible={openSheet === 'language'}
         title={t('display.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`display.languages.${value}`) }))}
+        options={LANGUAGE_PREFERENCES.map((value) => ({
+          value,
+          label: t(`display.languages.${value}`),
+        }))}
         value={language}
         onSelect={(value) => updatePreferences({ language: value })}
         onClose={() => setOpenSheet(null)}
@@ -41,7 +42,7 @@ export function DisplayGroup(): ReactElement {
       <OptionSheet
         isVisible={openSheet === 'theme'}
         title={t('display.theme')}
-        options={THEMES.map((value) => ({ value, label: t(`display.themes.${value}`) }))}
+        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`display.themes.${value}`) }))}
         value={theme}
         onSelect={(value) => updatePreferences({ theme: value })}
         onClose={() => setOpenSheet(null)}

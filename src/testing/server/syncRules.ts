@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import {
   getNextStatus,
   isChangeApplicable,
@@ -30,7 +31,6 @@ type Request<Kind> = { item: QueueItem & { kind: Kind }; member: Member; nowMs: 
 
 const MAX_CLOCK_LEAD_MS = 10 * 60_000;
 const MAX_OFFLINE_DURATION_MS = 365 * 24 * 3_600_000;
-const MAX_NOTE_LENGTH = 1000;
 
 export function createOutcome(result: Outcome['result'], reason: Outcome['reason'] = null) {
   return { result, reason, messageAlreadySent: false };

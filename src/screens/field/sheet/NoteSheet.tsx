@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
+import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useTranslateError } from '../../../i18n/translateError';
 import { useAppContext } from '../../../stores/useAppContext';
 import { useParcelActions } from '../../../stores/useParcels';
 import type { Parcel } from '../../../types/parcel';
-
-const MAX_NOTE_LENGTH = 1_000;
 
 type NoteSheetProps = { parcel: Parcel; isAvailable: boolean; onClose(): void };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { createStyles, useStyles } from '../../theme';
+import { createStyles, useStyles } from '../theme';
+import { Text } from './Text';
 
 type FormIntroProps = { heading: string; description: string };
 
