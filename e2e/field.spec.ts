@@ -136,7 +136,7 @@ test('a double tap advances once, and Undo says that the text has gone', async (
 
   await field.nextStatusButton.dblclick({ delay: 60 });
 
-  const hint = t('field:sheet.alreadyTexted', { status: t('status.scheduled') });
+  const hint = t('field:sheet.messageAlreadySent', { status: t('status.scheduled') });
   await expect(field.sheet.getByText(hint)).toBeVisible();
   await field.expectStatus(parcel, 'scheduled');
 

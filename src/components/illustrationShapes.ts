@@ -6,11 +6,11 @@ function drawCircle(x: number, y: number, radius: number): string {
 }
 
 function drawBox(x: number, y: number, width: number, height: number, radius = 6): string {
-  const corner = (dx: number, dy: number): string =>
+  const drawCorner = (dx: number, dy: number): string =>
     `a${radius} ${radius} 0 0 1 ${dx * radius} ${dy * radius}`;
   const innerWidth = width - radius * 2;
   const innerHeight = height - radius * 2;
-  return `M${x + radius} ${y}h${innerWidth}${corner(1, 1)}v${innerHeight}${corner(-1, 1)}h${-innerWidth}${corner(-1, -1)}v${-innerHeight}${corner(1, -1)}Z`;
+  return `M${x + radius} ${y}h${innerWidth}${drawCorner(1, 1)}v${innerHeight}${drawCorner(-1, 1)}h${-innerWidth}${drawCorner(-1, -1)}v${-innerHeight}${drawCorner(1, -1)}Z`;
 }
 
 export const ILLUSTRATION_SHAPES = {

@@ -34,7 +34,7 @@ export function PreviewMapView<Marker extends MapMarker>(
   const { targetCamera, onPolygonPress } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
-  const [isAimed, setIsAimed] = useState(false);
+  const [hasCamera, setHasCamera] = useState(false);
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function PreviewMapView<Marker extends MapMarker>(
     const leafletMap = L.map(container, { ...MAP_OPTIONS, renderer: L.svg({ padding: 0.3 }) });
     const ground = new FarmlandLayer().on('load', () => getProps().onTilesLoad()).addTo(leafletMap);
     const redrawGround = (): void => void ground.redraw();
-    leafletMap.on('load', () => setIsAimed(true));
+    leafletMap.on('load', () => setHasCamera(true));
     leafletMap.on('click', ({ latlng }) => getProps().onPress(latlng));
     leafletMap.on('moveend', () =>
       getProps().onCameraChange({ center: leafletMap.getCenter(), zoom: leafletMap.getZoom() }),
@@ -71,7 +71,7 @@ export function PreviewMapView<Marker extends MapMarker>(
   return (
     <>
       <div ref={containerRef} data-testid="map" className="preview-map" />
-      {map && isAimed && (
+      {map && hasCamera && (
         <>
           {props.polygons.map((polygon) => (
             <PreviewPolygon key={polygon.id} {...polygon} map={map} onPress={onPolygonPress} />

@@ -4,7 +4,7 @@ import { fitCamera } from '../../domain/geometry/viewport';
 import type { Bounds, Camera, Insets, Size, Viewport } from '../../types/geometry';
 
 export type MapCamera = {
-  /** What the map shows now; null until it has been measured and aimed. */
+  /** What the map shows now; null until it has a size and a camera. */
   viewport: Viewport | null;
   targetCamera: Camera | null;
   setSize(size: Size): void;

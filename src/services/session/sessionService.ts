@@ -26,7 +26,7 @@ export type SessionService = TokenProvider & {
 };
 
 /** Replaced on each sign-in, so a refresh that outlives its session can tell. */
-type Credentials = {
+type SessionTokens = {
   accessToken: string | null;
   refreshToken: string;
   pendingRefresh: Promise<string> | null;
@@ -42,7 +42,7 @@ export function createSessionService(options: SessionOptions): SessionService {
     member: null,
     signOutCode: null,
   }));
-  let credentials: Credentials | null = null;
+  let tokens: SessionTokens | null = null;
 
   function getMemberUid(): string | null {
     return store.getState().member?.uid ?? null;
@@ -64,24 +64,24 @@ export function createSessionService(options: SessionOptions): SessionService {
   }
 
   async function endSession(signOutCode: string | null): Promise<void> {
-    credentials = null;
+    tokens = null;
     store.setState({ member: null, signOutCode });
     await saveSession(null);
   }
 
-  async function refreshAccessToken(current: Credentials): Promise<string> {
+  async function refreshAccessToken(current: SessionTokens): Promise<string> {
     try {
       const session = await refreshSession(anonymousApi, current.refreshToken);
       // Using the successor invalidates the stored token, so it is adopted only once it is stored.
-      if (current === credentials && (await saveSession(session))) {
+      if (current === tokens && (await saveSession(session))) {
         current.refreshToken = session.refreshToken;
       }
-      if (current !== credentials) throw new ApiError('sessionChanged');
+      if (current !== tokens) throw new ApiError('sessionChanged');
       current.accessToken = session.accessToken;
       publishMember(session.member);
       return session.accessToken;
     } catch (error) {
-      if (current === credentials && hasApiStatus(error, 401)) await endSession(error.code);
+      if (current === tokens && hasApiStatus(error, 401)) await endSession(error.code);
       throw error;
     } finally {
       current.pendingRefresh = null;
@@ -93,21 +93,19 @@ export function createSessionService(options: SessionOptions): SessionService {
     getMemberUid,
 
     async getAccessToken(memberUid) {
-      if (!credentials || memberUid !== getMemberUid()) throw new ApiError('sessionChanged');
-      return (
-        credentials.accessToken ?? (credentials.pendingRefresh ??= refreshAccessToken(credentials))
-      );
+      if (!tokens || memberUid !== getMemberUid()) throw new ApiError('sessionChanged');
+      return tokens.accessToken ?? (tokens.pendingRefresh ??= refreshAccessToken(tokens));
     },
 
     discardAccessToken(accessToken) {
-      if (credentials?.accessToken === accessToken) credentials.accessToken = null;
+      if (tokens?.accessToken === accessToken) tokens.accessToken = null;
     },
 
     async restore() {
       const session = await storage.load().catch((error) => crashReporter.reportError(error));
       if (store.getState().isRestored) return;
       if (session) {
-        credentials = {
+        tokens = {
           accessToken: null,
           refreshToken: session.refreshToken,
           pendingRefresh: null,
@@ -118,7 +116,7 @@ export function createSessionService(options: SessionOptions): SessionService {
 
     async signIn(session) {
       const { accessToken, refreshToken, member } = session;
-      credentials = { accessToken, refreshToken, pendingRefresh: null };
+      tokens = { accessToken, refreshToken, pendingRefresh: null };
       const pendingSave = saveSession(session);
       publishMember(member);
       await pendingSave;
@@ -126,14 +124,14 @@ export function createSessionService(options: SessionOptions): SessionService {
 
     async signOut() {
       // Sign-out must work offline; an unrevoked token is forgotten here and expires on the server.
-      if (credentials) revokeSession(anonymousApi, credentials.refreshToken).catch(() => undefined);
+      if (tokens) revokeSession(anonymousApi, tokens.refreshToken).catch(() => undefined);
       await endSession(null);
     },
 
     async updateMember(member) {
       // A refresh in progress brings the profile too, along with the token to store beside it.
-      if (!credentials || credentials.pendingRefresh) return;
-      const pendingSave = saveSession({ refreshToken: credentials.refreshToken, member });
+      if (!tokens || tokens.pendingRefresh) return;
+      const pendingSave = saveSession({ refreshToken: tokens.refreshToken, member });
       publishMember(member);
       await pendingSave;
     },

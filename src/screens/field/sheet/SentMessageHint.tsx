@@ -29,7 +29,7 @@ export function SentMessageHint({ parcel, event }: SentMessageHintProps): ReactE
   if (state !== 'sent' && state !== 'delivered') return null;
   return (
     <Text aria-live="polite" variant="secondary" color="warning" align="center">
-      {t('sheet.alreadyTexted', { status: t(`common:status.${event.to}`) })}
+      {t('sheet.messageAlreadySent', { status: t(`common:status.${event.to}`) })}
     </Text>
   );
 }

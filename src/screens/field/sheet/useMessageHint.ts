@@ -5,7 +5,7 @@ import { useProject } from '../../../stores/useProjects';
 import { useSyncState } from '../../../stores/useSyncState';
 import type { Parcel, ParcelStatus } from '../../../types/parcel';
 
-/** Returns a function that says whether moving `parcel` to a status will text its owner. */
+/** Returns a function that says whether moving `parcel` to a status sends its owner a message. */
 export function useMessageHint(parcel: Parcel): (to: ParcelStatus) => string {
   const { t } = useTranslation(['field', 'common']);
   const project = useProject(parcel.projectId);
@@ -14,13 +14,13 @@ export function useMessageHint(parcel: Parcel): (to: ParcelStatus) => string {
   return (to) => {
     if (!project) return '';
     if (!isHigherStatus(to, parcel.status) || !project.messageStatuses.includes(to)) {
-      return t('sheet.willNotText');
+      return t('sheet.sendsNoMessage');
     }
-    if (!parcel.ownerPhoneMasked) return t('sheet.cannotText');
-    if (!isOnline) return t('sheet.willTextOnline');
+    if (!parcel.ownerPhoneMasked) return t('sheet.cannotSendMessage');
+    if (!isOnline) return t('sheet.sendsMessageOnline');
     const status = t(`common:status.${to}`);
     return parcel.ownerName
-      ? t('sheet.willText', { owner: parcel.ownerName, status })
-      : t('sheet.willTextUnnamed', { status });
+      ? t('sheet.sendsMessage', { owner: parcel.ownerName, status })
+      : t('sheet.sendsMessageUnnamed', { status });
   };
 }
