@@ -47,6 +47,21 @@ it.each([/^Leave team/, /^Delete account/])('warns of unsent changes under %s', 
   expect(screen.getByText('2 changes have not been sent')).toBeOnTheScreen();
 });
 
+it('discards the unsent changes on leaving, so that rejoining sends no outdated text', async () => {
+  const phone = await TestPhone.start(createFieldServer());
+  phone.adapters.http.on('POST /sync', createErrorResponse(500, 'serverError'));
+  await phone.advanceStatus('1');
+  const member = createMember({ uid: '2', teamId: null, teamName: null, role: null });
+  phone.adapters.http.on('POST /me/leave', { body: createSession({ member }) });
+  await renderApp({ app: phone.app, routes });
+
+  await pressButton(/^Leave team/);
+  await pressButton('Leave');
+
+  expect(await screen.findByText('You are not in a team yet')).toBeOnTheScreen();
+  expect(phone.listStorageKeys('queue:')).toEqual([]);
+});
+
 it('signs out after the account is deleted', async () => {
   const { adapters } = await renderApp({ routes });
   adapters.http.on('POST /me/delete', { status: 204 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { leaveTeam } from '../../services/api/auth';
 import { useAppContext } from '../../stores/useAppContext';
 import { useMember } from '../../stores/useSession';
+import { useSyncEngine } from '../../stores/useSyncEngine';
 import { useToast } from '../../stores/useToast';
 import { DepartureSheet } from './DepartureSheet';
 
@@ -14,9 +15,13 @@ export function LeaveTeamSheet({ onClose }: LeaveTeamSheetProps): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useAppContext();
   const { teamName } = useMember();
+  const { queue } = useSyncEngine().data;
   const showToast = useToast();
   const request = useMutation({
-    mutationFn: async () => session.signIn(await leaveTeam(api)),
+    async mutationFn() {
+      const sessionWithoutTeam = await leaveTeam(api);
+      await Promise.all([queue.clear(), session.signIn(sessionWithoutTeam)]);
+    },
     onSuccess: () => showToast({ message: t('account.left') }),
   });
 

@@ -26,7 +26,7 @@ export type Queue = {
   dismiss(itemId: string): Promise<void>;
   /** Only for a member whose role cannot send changes. */
   discardPending(): Promise<void>;
-  /** Discards every entry, sent or not. Only for a member whose account has been deleted. */
+  /** Discards every entry, sent or not. Only for a member who has left the team or deleted the account. */
   clear(): Promise<void>;
 };
 
