@@ -8,7 +8,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export type Environment = Record<string, string>;
 
-/** Keeps the Expo CLI off the network, and from writing a second tsconfig.json into dev/. */
+/** The Expo CLI then needs no Expo account, and writes no second tsconfig.json into dev/. */
 export const EXPO_SETTINGS: Environment = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
