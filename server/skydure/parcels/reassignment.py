@@ -4,10 +4,9 @@ from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.orm import Session
 
 from skydure.parcels.assignment import AssignmentTarget, resolve_target, write_assignment
-from skydure.parcels.locking import lock_projects
 from skydure.parcels.models import Parcel
 from skydure.parcels.status import ParcelStatus
-from skydure.projects.access import increment_revision
+from skydure.projects.access import increment_revision, lock_team_projects
 from skydure.projects.models import Project
 
 
@@ -60,8 +59,3 @@ def release_work_team_parcels(session: Session, *, team_id: int, work_team_id: i
             .where(Parcel.project_id == project.id, is_in_work_team)
             .values(assigned_team_id=None, revision=revision, version=Parcel.version + 1)
         )
-
-
-def lock_team_projects(session: Session, team_id: int) -> list[Project]:
-    project_ids = session.scalars(select(Project.id).where(Project.team_id == team_id)).all()
-    return lock_projects(session, team_id=team_id, project_ids=project_ids)

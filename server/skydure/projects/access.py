@@ -1,5 +1,8 @@
 """Reads and locks projects within the caller's scope."""
 
+from collections.abc import Iterable
+from contextlib import suppress
+
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
@@ -41,6 +44,20 @@ def lock_project(session: Session, *, team_id: int, project_id: int) -> Project:
     if project is None:
         raise NotFoundError(f"project_id={project_id} does not exist.")
     return project
+
+
+def lock_projects(session: Session, *, team_id: int, project_ids: Iterable[int]) -> list[Project]:
+    """Locks in ascending id order, which prevents deadlock. Omits projects deleted meanwhile."""
+    projects = []
+    for project_id in sorted(project_ids):
+        with suppress(NotFoundError):
+            projects.append(lock_project(session, team_id=team_id, project_id=project_id))
+    return projects
+
+
+def lock_team_projects(session: Session, team_id: int) -> list[Project]:
+    project_ids = session.scalars(select(Project.id).where(Project.team_id == team_id)).all()
+    return lock_projects(session, team_id=team_id, project_ids=project_ids)
 
 
 def increment_revision(session: Session, project: Project) -> int:

@@ -9,13 +9,13 @@ from skydure.auth.permissions import Caller
 from skydure.clock import get_current_time
 from skydure.database import begin_snapshot
 from skydure.parcels.events import load_histories
-from skydure.parcels.locking import lock_projects
 from skydure.parcels.models import Parcel
 from skydure.parcels.scope import build_visible_condition
 from skydure.parcels.serialization import (
     JsonObject,
     load_parcels,
 )
+from skydure.projects.access import lock_projects
 from skydure.sync.authorization import select_writable_ids
 from skydure.sync.models import ProcessedItem
 from skydure.sync.outcomes import ItemReason, Outcome, build_rejection

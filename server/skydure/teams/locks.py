@@ -2,7 +2,7 @@ from sqlalchemy.orm import Session
 
 from skydure.errors import NotFoundError
 from skydure.live.signals import SignalType, publish_after_commit
-from skydure.parcels.reassignment import lock_team_projects
+from skydure.projects.access import lock_team_projects
 from skydure.teams.models import Team
 
 
