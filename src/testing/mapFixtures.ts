@@ -2,8 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { IncrementalTask } from '../domain/incrementalTask';
 import type { Camera, MapShape, Point } from '../types/geometry';
+import { FAKE_MAP_SIZE } from './FakeMapView';
 
 export const GRID_ORIGIN = { lat: 35.8, lng: 126.85 };
+
+const { width, height } = FAKE_MAP_SIZE;
+export const WHOLE_MAP_PATH: Point[] = [
+  { x: 0, y: 0 },
+  { x: width, y: 0 },
+  { x: width, y: height },
+  { x: 0, y: height },
+];
 
 export function createSquareRing(lng: number, lat: number, sideDegrees: number) {
   const half = sideDegrees / 2;

@@ -3,7 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushPromises } from './server/fakeServer';
 
 /** Presses the last match, which is the one on the topmost screen or sheet. */
-export async function pressElement(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
+export async function pressElement(
+  role: 'button' | 'radio' | 'checkbox' | 'switch',
+  name: string | RegExp,
+) {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
   await act(flushPromises);
 }

@@ -8,6 +8,7 @@ import {
   getMapCamera,
   GRID_ORIGIN,
   moveMap,
+  WHOLE_MAP_PATH,
 } from '../../testing/mapFixtures';
 import { renderComponent } from '../../testing/renderComponent';
 import type { MapShape } from '../../types/geometry';
@@ -16,12 +17,6 @@ import type { GetShapeState } from './shapeState';
 
 const SHAPES = createShapeGrid(4);
 const LARGE_GRID = createShapeGrid(20_000);
-const WHOLE_MAP = [
-  { x: 0, y: 0 },
-  { x: 390, y: 0 },
-  { x: 390, y: 600 },
-  { x: 0, y: 600 },
-];
 const SATELLITE_NOTICE = 'Satellite view unavailable offline';
 
 function getPolygonCount() {
@@ -129,7 +124,7 @@ it('reports clustered shapes inside a lasso', async () => {
   await renderComponent(<ParcelMap shapes={SHAPES} onLasso={onLasso} />);
   moveMap({ center: GRID_ORIGIN, zoom: 10 });
 
-  drawLasso(WHOLE_MAP);
+  drawLasso(WHOLE_MAP_PATH);
 
   await waitFor(() => expect(onLasso).toHaveBeenCalledWith(SHAPES));
 });

@@ -2,19 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
-import { drawLasso } from '../../testing/mapFixtures';
+import { drawLasso, WHOLE_MAP_PATH } from '../../testing/mapFixtures';
 import { renderApp } from '../../testing/renderApp';
 import { FakeServer, flushPromises } from '../../testing/server/fakeServer';
+import { pressButton, pressElement } from '../../testing/userActions';
 
 const ASSIGN_ROUTE = 'POST /projects/100/assignments';
 const STATUS_ROUTE = 'POST /projects/100/status-changes';
 const PREVIEW_ROUTE = `${STATUS_ROUTE}/preview`;
-const WHOLE_MAP = [
-  { x: 1, y: 1 },
-  { x: 389, y: 1 },
-  { x: 389, y: 599 },
-  { x: 1, y: 599 },
-];
 const CANDIDATES = {
   workTeams: [{ id: '50', name: '1팀', load: { parcelCount: 3, areaM2: '9917.36' } }],
   members: [
@@ -56,11 +51,6 @@ async function openAssignment(projectId = '100') {
   return app.adapters;
 }
 
-async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(flushPromises);
-}
-
 async function openWithAllSelected() {
   const adapters = await openAssignment();
   ['1', '2', '3'].forEach((id) => fireEvent.press(screen.getByTestId(`polygon-${id}`)));
@@ -87,11 +77,11 @@ describe('selection', () => {
 
   test('the lasso selects only the parcels that pass the filter', async () => {
     await openAssignment();
-    await pressControl('button', 'Anyone');
-    await pressControl('radio', 'Unassigned');
-    await pressControl('button', 'Lasso');
+    await pressButton('Anyone');
+    await pressElement('radio', 'Unassigned');
+    await pressButton('Lasso');
 
-    drawLasso(WHOLE_MAP);
+    drawLasso(WHOLE_MAP_PATH);
 
     expect(await screen.findByText('2 parcels selected')).toBeOnTheScreen();
     expect(screen.queryByTestId('polygon-3')).toBeNull();
@@ -100,8 +90,8 @@ describe('selection', () => {
   test('says how many selected parcels the filter hides', async () => {
     await openWithAllSelected();
 
-    await pressControl('button', 'All statuses');
-    await pressControl('radio', 'Started');
+    await pressButton('All statuses');
+    await pressElement('radio', 'Started');
 
     expect(screen.getByText('908 pyeong · 2 hidden by the filter')).toBeOnTheScreen();
   });
@@ -117,10 +107,10 @@ describe('selection', () => {
   test('select-all adds the search results to the selection', async () => {
     await openAssignment();
     fireEvent.press(screen.getByTestId('polygon-3'));
-    await pressControl('button', 'List');
+    await pressButton('List');
     fireEvent.changeText(screen.getByPlaceholderText(/owner/i), '최영길');
 
-    await pressControl('checkbox', 'Select all 1');
+    await pressElement('checkbox', 'Select all 1');
 
     expect(screen.getByText('2 parcels selected')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: '죽산리 412-2' })).toBeChecked();
@@ -128,11 +118,11 @@ describe('selection', () => {
 
   test('a filter without matches offers to show all', async () => {
     await openAssignment();
-    await pressControl('button', 'List');
-    await pressControl('button', 'All statuses');
-    await pressControl('radio', 'Completed');
+    await pressButton('List');
+    await pressButton('All statuses');
+    await pressElement('radio', 'Completed');
 
-    await pressControl('button', 'Show all');
+    await pressButton('Show all');
 
     expect(screen.getByRole('checkbox', { name: 'Select all 3' })).toBeOnTheScreen();
   });
@@ -157,7 +147,7 @@ describe('assignment', () => {
   test('shows the load of each candidate in pyeong', async () => {
     await openWithAllSelected();
 
-    await pressControl('button', 'Assign');
+    await pressButton('Assign');
 
     expect(await screen.findByText('1팀 · 1,000 pyeong left to spray')).toBeOnTheScreen();
     expect(screen.getByText('3,000 pyeong left to spray')).toBeOnTheScreen();
@@ -169,10 +159,10 @@ describe('assignment', () => {
     ['Unassign', 'Unassign 3 parcels', {}, '3 parcels unassigned'],
   ])('choosing %s sends the selection and clears it', async (name, label, fields, subtitle) => {
     const { http } = await openWithAllSelected();
-    await pressControl('button', 'Assign');
-    await pressControl('radio', name);
+    await pressButton('Assign');
+    await pressElement('radio', name);
 
-    await pressControl('button', label);
+    await pressButton(label);
 
     expect(await screen.findByText('Nothing selected')).toBeOnTheScreen();
     expect(await screen.findByText(subtitle)).toBeOnTheScreen();
@@ -184,10 +174,10 @@ describe('assignment', () => {
   test('a refusal is shown inline and keeps the selection', async () => {
     const { http } = await openWithAllSelected();
     http.on(ASSIGN_ROUTE, createErrorResponse(403, 'forbidden'));
-    await pressControl('button', 'Assign');
-    await pressControl('radio', '이준호');
+    await pressButton('Assign');
+    await pressElement('radio', '이준호');
 
-    await pressControl('button', 'Assign 3 parcels');
+    await pressButton('Assign 3 parcels');
 
     expect(await screen.findByText(/You are not allowed/)).toBeOnTheScreen();
     expect(screen.getByText('3 parcels selected')).toBeOnTheScreen();
@@ -197,9 +187,9 @@ describe('assignment', () => {
 describe('status change', () => {
   test('shows the number of messages before anything changes', async () => {
     const { http } = await openWithAllSelected();
-    await pressControl('button', 'Set status');
+    await pressButton('Set status');
 
-    await pressControl('radio', 'Scheduled');
+    await pressElement('radio', 'Scheduled');
 
     expect(await screen.findByText('1 text will go to a farm owner')).toBeOnTheScreen();
     expect(screen.getByText(/1 parcel is already there.*no valid number/)).toBeOnTheScreen();
@@ -209,9 +199,9 @@ describe('status change', () => {
   test('cannot be confirmed without the number of messages', async () => {
     const { http } = await openWithAllSelected();
     http.on(PREVIEW_ROUTE, 'networkError');
-    await pressControl('button', 'Set status');
+    await pressButton('Set status');
 
-    await pressControl('radio', 'Scheduled');
+    await pressElement('radio', 'Scheduled');
 
     expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Move 2 parcels' })).toBeDisabled();
@@ -220,14 +210,14 @@ describe('status change', () => {
   test('a retry after a lost response repeats the same request', async () => {
     const { http } = await openWithAllSelected();
     http.on(STATUS_ROUTE, 'timeout');
-    await pressControl('button', 'Set status');
-    await pressControl('radio', 'Scheduled');
+    await pressButton('Set status');
+    await pressElement('radio', 'Scheduled');
     await screen.findByText('1 text will go to a farm owner');
-    await pressControl('button', 'Move 2 parcels');
+    await pressButton('Move 2 parcels');
     await screen.findByText(/slow to answer/);
     http.on(STATUS_ROUTE, server.handleRequest);
 
-    await pressControl('button', 'Move 2 parcels');
+    await pressButton('Move 2 parcels');
 
     expect(await screen.findByText('2 parcels moved to “Scheduled”.')).toBeOnTheScreen();
     const [firstBody, secondBody] = http.getRequests(STATUS_ROUTE).map(({ body }) => body);
@@ -237,13 +227,13 @@ describe('status change', () => {
 
   test('moving back is a separate action that sends no messages', async () => {
     const { http } = await openWithAllSelected();
-    await pressControl('button', 'Set status');
+    await pressButton('Set status');
     expect(screen.queryByRole('radio', { name: 'Received' })).toBeNull();
-    await pressControl('button', 'Move back instead');
-    await pressControl('radio', 'Received');
+    await pressButton('Move back instead');
+    await pressElement('radio', 'Received');
     await screen.findByText('No texts will be sent');
 
-    await pressControl('button', 'Move 1 parcel back');
+    await pressButton('Move 1 parcel back');
 
     expect(http.getRequests(STATUS_ROUTE)[0]?.body).toMatchObject({
       to: 'received',

@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../testing/fakeHttp';
+import { pressButton, pressElement } from '../../testing/userActions';
 import type { ImportDetails, ImportJob } from '../../types/import';
 import { createImportJob, REUPLOAD_DETAILS, REUPLOAD_JOB } from './testing/importFixtures';
-import { expectText, openImport, pressControl } from './testing/openImport';
+import { expectText, openImport } from './testing/openImport';
 
 async function openPreview(job: ImportJob, details?: ImportDetails) {
   const context = await openImport(job, details);
-  await pressControl('Preview');
+  await pressButton('Preview');
   return context;
 }
 
 async function toggleKeyColumns(...names: string[]) {
-  await pressControl(/^Parcel number/);
-  for (const name of names) await pressControl(name, 'checkbox');
-  await pressControl('Done');
+  await pressButton(/^Parcel number/);
+  for (const name of names) await pressElement('checkbox', name);
+  await pressButton('Done');
 }
 
 test('the suggested mapping opens its preview without another request', async () => {
@@ -29,10 +30,10 @@ test('the suggested mapping opens its preview without another request', async ()
 test('saves up to three key columns in the chosen order, and an unmapped field', async () => {
   const { http } = await openImport(createImportJob());
   await toggleKeyColumns('PNU', '지번', '리', '경작자', '연락처');
-  await pressControl(/^Owner phone/);
-  await pressControl('Not used', 'radio');
+  await pressButton(/^Owner phone/);
+  await pressElement('radio', 'Not used');
 
-  await pressControl('Preview');
+  await pressButton('Preview');
 
   await expectText('Parcels ok');
   expect(http.getRequests('PUT /imports/7/column-map')[0]?.body).toEqual({
@@ -55,7 +56,7 @@ test('an unsaved mapping survives a failed save and leaving the screen', async (
   const { http, reopenScreen } = await openImport(createImportJob());
   http.on('PUT /imports/7/column-map', createErrorResponse(409, 'importBusy'));
   await toggleKeyColumns('지번');
-  await pressControl('Preview');
+  await pressButton('Preview');
   await expectText(/An earlier file is still being processed/);
 
   await reopenScreen();
@@ -72,7 +73,7 @@ test.each([
 ])('lists the rows under %s', async (category, ...expectedTexts) => {
   await openPreview(REUPLOAD_JOB, REUPLOAD_DETAILS);
 
-  await pressControl(category);
+  await pressButton(category);
 
   for (const text of expectedTexts) await expectText(text);
 });
@@ -89,7 +90,7 @@ test('asks the admin to check the map when the coordinate system was assumed', a
   await openPreview(createImportJob({ crsAssumed: true }));
 
   await expectText('Check the location on the map');
-  await pressControl('Enlarge the map');
+  await pressButton('Enlarge the map');
 
   await expectText('Check the location');
 });
@@ -97,9 +98,9 @@ test('asks the admin to check the map when the coordinate system was assumed', a
 test('confirm keeps missing parcels by default and leads to the map', async () => {
   const { http } = await openPreview(REUPLOAD_JOB);
 
-  await pressControl('Import 1,284 parcels');
+  await pressButton('Import 1,284 parcels');
   await expectText('1,284 parcels imported');
-  await pressControl('View on the map');
+  await pressButton('View on the map');
 
   expect(await screen.findByText('Dashboard')).toBeOnTheScreen();
   expect(http.getRequests('POST /imports/7/confirm').map(({ body }) => body)).toEqual([
@@ -109,12 +110,12 @@ test('confirm keeps missing parcels by default and leads to the map', async () =
 
 test('removing missing parcels needs a confirmation that states their number', async () => {
   const { http } = await openPreview(REUPLOAD_JOB);
-  await pressControl('Remove 1 missing parcel', 'switch');
+  await pressElement('switch', 'Remove 1 missing parcel');
 
-  await pressControl('Import 1,284 parcels');
+  await pressButton('Import 1,284 parcels');
   await expectText('1 parcel that the file lacks will be removed from the project.');
   expect(http.getRequests('POST /imports/7/confirm')).toEqual([]);
-  await pressControl('Import and remove');
+  await pressButton('Import and remove');
 
   expect(await screen.findByLabelText('Removed 1')).toBeOnTheScreen();
 });
@@ -122,9 +123,9 @@ test('removing missing parcels needs a confirmation that states their number', a
 test('sending messages needs a confirmation that states their number', async () => {
   await openPreview(createImportJob({ messageCount: 3 }));
 
-  await pressControl('Import 3 parcels');
+  await pressButton('Import 3 parcels');
   expect(screen.getAllByText(/sends 3 “Received” texts/)).toHaveLength(2);
-  await pressControl('Import and send texts');
+  await pressButton('Import and send texts');
 
   await expectText('3 “Received” texts are queued.');
 });
@@ -136,7 +137,7 @@ test('a confirm whose response is lost still ends on the result', async () => {
     return 'timeout';
   });
 
-  await pressControl('Import 3 parcels');
+  await pressButton('Import 3 parcels');
 
   await expectText('3 parcels imported');
 });

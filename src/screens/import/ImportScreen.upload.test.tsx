@@ -1,15 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { importFailures } from '../../i18n/en/importFailures';
+import { pressButton } from '../../testing/userActions';
 import type { ImportErrorCode } from '../../types/import';
 import { createImportJob } from './testing/importFixtures';
-import { expectText, openImport, pressControl } from './testing/openImport';
+import { expectText, openImport } from './testing/openImport';
 
 const PROCESSING_JOB = createImportJob({ state: 'processing', columnMap: null, diff: null });
 
 async function startUpload() {
   const context = await openImport(null);
-  await pressControl('Choose a zip');
+  await pressButton('Choose a zip');
   return { ...context, upload: context.files.uploads[0]! };
 }
 
@@ -31,7 +32,7 @@ test('closing the picker uploads nothing', async () => {
   const { files } = await openImport(null);
   files.pickedFile = null;
 
-  await pressControl('Choose a zip');
+  await pressButton('Choose a zip');
 
   expect(files.uploads).toEqual([]);
 });
@@ -39,7 +40,7 @@ test('closing the picker uploads nothing', async () => {
 test('cancelling aborts the upload and shows no error', async () => {
   const { upload } = await startUpload();
 
-  await pressControl('Cancel upload');
+  await pressButton('Cancel upload');
 
   expect(upload.signal.aborted).toBe(true);
   await expectText('Upload the parcel file (SHP)');
@@ -51,7 +52,7 @@ test('a failed upload is retried with the same file', async () => {
   await expectText('The file was not uploaded');
   act(() => upload.onProgress(0.9));
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(files.uploads.map(({ file }) => file.name)).toEqual(['parcels.zip', 'parcels.zip']);
   await expectText('0%');
@@ -70,7 +71,7 @@ test('a file over 50 MB is refused without uploading it', async () => {
   const { files } = await openImport(null);
   files.pickedFile = { ...files.pickedFile!, sizeInBytes: 50 * 1024 * 1024 + 1 };
 
-  await pressControl('Choose a zip');
+  await pressButton('Choose a zip');
 
   await expectText(/The file is over 50 MB/);
   expect(files.uploads).toEqual([]);
@@ -104,8 +105,8 @@ test.each<[ImportErrorCode, string[], string]>([
 test('discarding the file returns to the first step', async () => {
   await openImport(createImportJob());
 
-  await pressControl('Discard the uploaded file');
-  await pressControl('Discard file');
+  await pressButton('Discard the uploaded file');
+  await pressButton('Discard file');
 
   await expectText('Upload the parcel file (SHP)');
 });

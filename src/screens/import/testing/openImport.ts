@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createShapeGrid } from '../../../testing/mapFixtures';
 import { renderApp } from '../../../testing/renderApp';
-import { FakeServer, flushPromises } from '../../../testing/server/fakeServer';
+import { FakeServer } from '../../../testing/server/fakeServer';
 import type { ImportDetails, ImportJob } from '../../../types/import';
 
 const NO_DETAILS: ImportDetails = { warnings: [], added: [], updated: [], missing: [] };
@@ -38,11 +38,6 @@ export async function openImport(job: ImportJob | null, details = NO_DETAILS) {
     await renderApp({ app, routes });
   };
   return { http, files, state, reopenScreen };
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
-  await act(flushPromises);
 }
 
 export async function expectText(text: string | RegExp) {
