@@ -1,9 +1,9 @@
 import { addMember } from '../dev/client/accounts';
 import { importParcels, setStatus } from '../dev/client/projects';
-import { pressButton } from './support/accounts';
 import { chooseOption, dragLasso, openAssignment } from './support/assignment';
 import { openProjectTab } from './support/dashboard';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/userActions';
 
 test("an operator's phone gains and loses parcels as the admin assigns them", async ({
   admin,

@@ -8,10 +8,9 @@ import {
   downloadParcels,
   importParcels,
 } from '../dev/client/projects';
-import { fillField, pressButton, pressRow } from './support/accounts';
-import type { Translate } from './support/dashboard';
 import { FieldPage } from './support/field';
-import { expect, test } from './support/fixtures';
+import { expect, test, type Translate } from './support/fixtures';
+import { fillField, pressButton, pressRow } from './support/userActions';
 
 async function signIn(page: Page, t: Translate, email: string, password: string): Promise<void> {
   await fillField(page, t('auth:fields.email'), email);

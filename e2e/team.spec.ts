@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { TEST_PASSWORD, waitForMailedCode } from '../dev/client/accounts';
 import { importParcels } from '../dev/client/projects';
-import { fillField, pressButton } from './support/accounts';
 import { chooseOption, openAssignment } from './support/assignment';
 import { FieldPage } from './support/field';
 import { expect, test } from './support/fixtures';
+import { fillField, pressButton } from './support/userActions';
 
 test("an invited operator joins, is assigned a parcel and moves the admin's dashboard", async ({
   admin,

@@ -1,8 +1,8 @@
 import { importParcels } from '../../dev/client/projects';
-import { pressButton } from '../support/accounts';
 import { chooseOption, dragLasso, openAssignment } from '../support/assignment';
 import { createWorkInProgress } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/userActions';
 
 test('assignment', async ({ admin, captureScreen, openApp, page, project, t }) => {
   await createWorkInProgress(admin, project);

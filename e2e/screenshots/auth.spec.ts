@@ -1,7 +1,7 @@
 import { addMember, createTeam, signUp } from '../../dev/client/accounts';
 import { getData } from '../../dev/client/apiClient';
-import { fillField, pressButton, pressRow } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { fillField, pressButton, pressRow } from '../support/userActions';
 
 test('sign-in and sign-up', async ({ captureScreen, context, openApp, page, t }) => {
   await openApp();

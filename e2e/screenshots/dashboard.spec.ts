@@ -1,7 +1,7 @@
 import { createProject } from '../../dev/client/projects';
-import { pressButton } from '../support/accounts';
 import { createWorkInProgress, openProjectTab } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/userActions';
 
 test('dashboard', async ({ admin, captureScreen, context, openApp, page, project, t }) => {
   await createWorkInProgress(admin, project);

@@ -3,8 +3,8 @@ import { randomInt } from 'node:crypto';
 import { type Account, addMember, createWorkTeam } from '../../dev/client/accounts';
 import { getData } from '../../dev/client/apiClient';
 import { assignParcels, importParcels } from '../../dev/client/projects';
-import { fillField, pressButton, pressRow } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { fillField, pressButton, pressRow } from '../support/userActions';
 
 const LONG_NAME = '죽산농업협동조합 영농자재센터 농약판매 담당 남궁순자';
 const OPERATOR_NAMES = ['이준호', '박서연', '최민재', '정하늘', '강태우', '윤지수', '한동훈'];

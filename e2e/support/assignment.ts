@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { Project } from '../../src/types/project';
-import type { Translate } from './dashboard';
 import { openProjectTab } from './dashboard';
+import type { Translate } from './fixtures';
 
 export async function openAssignment(page: Page, t: Translate, project: Project): Promise<void> {
   await openProjectTab(page, t, project, 'More');

@@ -4,9 +4,7 @@ import { type Account, addMember, createWorkTeam } from '../../dev/client/accoun
 import { assignParcels, importParcels, setStatus } from '../../dev/client/projects';
 import type { Project } from '../../src/types/project';
 import { FieldPage } from './field';
-import type { test } from './fixtures';
-
-export type Translate = Parameters<Parameters<typeof test>[2]>[0]['t'];
+import type { Translate } from './fixtures';
 
 export async function openProjectTab(
   page: Page,

@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import type { Parcel, ParcelStatus } from '../../src/types/parcel';
 import type { Project } from '../../src/types/project';
+import type { Translate } from './fixtures';
 
 type ParcelReference = Pick<Parcel, 'id'>;
 
@@ -20,7 +20,7 @@ export class FieldPage {
 
   constructor(
     private readonly page: Page,
-    private readonly t: TFunction<['common']>,
+    private readonly t: Translate,
   ) {
     this.sheet = page.getByTestId('parcel-sheet');
     this.nextStatusButton = page.getByTestId('next-status');

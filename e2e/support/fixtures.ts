@@ -12,10 +12,11 @@ import { readInbox } from '../../dev/stack/inbox';
 import type { StackAddress } from '../../dev/stack/stack';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { ko } from '../../src/i18n/ko';
+import { SESSION_KEY } from '../../src/services/session/sessionStorage';
 import type { Project } from '../../src/types/project';
 import { captureStableScreen } from './screenshots';
 
-type Namespace = keyof typeof ko;
+export type Translate = TFunction<['common', ...(keyof typeof ko)[]]>;
 
 type Fixtures = {
   stack: StackAddress;
@@ -24,7 +25,7 @@ type Fixtures = {
   /** A project of that team, without parcels. */
   project: Project;
   /** Translates into the browser's language: t('auth:title'). */
-  t: TFunction<['common', ...Namespace[]]>;
+  t: Translate;
   /** Opens the app on `page`, signed in as account, or signed out without one. */
   openApp(account?: Account): Promise<void>;
   /** Opens the app on another device, which uses the second API process. */
@@ -37,7 +38,6 @@ type Fixtures = {
   pageErrors: Error[];
 };
 
-const SESSION_KEY = 'skydure.session';
 const SUBSCRIBER_DIGIT_COUNT = 8;
 
 async function loadPreview(page: Page, apiUrl: string, account?: Account): Promise<void> {
@@ -65,8 +65,7 @@ export const test = base.extend<Fixtures>({
   stack: ({}, provide) => provide(JSON.parse(process.env.E2E_STACK!)),
   admin: async ({ stack }, provide) => provide(await createTeam(stack)),
   project: async ({ admin }, provide) => provide(await createProject(admin)),
-  t: ({ locale }, provide) =>
-    provide(createI18n(locale === 'ko-KR' ? 'ko' : 'en').t as Fixtures['t']),
+  t: ({ locale }, provide) => provide(createI18n(locale === 'ko-KR' ? 'ko' : 'en').t as Translate),
 
   pageErrors: [
     async ({ context }, provide) => {

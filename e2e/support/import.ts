@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import type { Project } from '../../src/types/project';
 import { FieldPage } from './field';
+import type { Translate } from './fixtures';
 
 const JOB_TIMEOUT_MS = 60_000;
 
@@ -10,7 +10,7 @@ const JOB_TIMEOUT_MS = 60_000;
 export class ImportPage {
   constructor(
     private readonly page: Page,
-    private readonly t: TFunction<['common', 'import', 'projects']>,
+    private readonly t: Translate,
   ) {}
 
   getButton(name: string): Locator {

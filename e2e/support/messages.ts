@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import type { ParcelStatus } from '../../src/types/parcel';
 import type { Project } from '../../src/types/project';
+import type { Translate } from './fixtures';
 
 /** The Templates and Outbox screens of one device. */
 export class MessagesPage {
@@ -12,7 +12,7 @@ export class MessagesPage {
 
   constructor(
     private readonly page: Page,
-    private readonly t: TFunction<['common', 'messages', 'projects']>,
+    private readonly t: Translate,
   ) {
     this.cards = page.getByTestId('message-card');
     this.bodyInput = page.getByRole('textbox', { name: t('messages:templates.bodyLabel') });

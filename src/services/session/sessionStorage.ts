@@ -11,7 +11,7 @@ export type SessionStorage = {
   save(session: StoredSession | null): Promise<void>;
 };
 
-const SESSION_KEY = 'skydure.session';
+export const SESSION_KEY = 'skydure.session';
 
 export function createSessionStorage(secureStore: SecureStoreAdapter): SessionStorage {
   // Writes run in call order, so a slow write cannot bring back a session after sign-out.
