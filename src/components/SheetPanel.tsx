@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSlideIn } from '../hooks/useSlideIn';
 import { createStyles, useStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,9 +17,6 @@ export type SheetPanelProps = {
   children?: ReactNode;
 };
 
-const SLIDE_DISTANCE = 48;
-const SLIDE_DURATION_MS = 160;
-
 export function SheetPanel({
   title,
   subtitle,
@@ -30,17 +28,7 @@ export function SheetPanel({
   const styles = useStyles(makeStyles);
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-
-  useEffect(() => {
-    const slide = Animated.timing(translateY, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      useNativeDriver: true,
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [translateY]);
+  const translateY = useSlideIn();
 
   const insetStyle = {
     marginTop: insets.top + spacing.xxl,

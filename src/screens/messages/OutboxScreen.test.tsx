@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../testing/createFakeAdapters';
 import { createErrorResponse } from '../../testing/fakeHttp';
@@ -9,6 +9,7 @@ import {
   UNSENT,
 } from '../../testing/messageFixtures';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/userActions';
 import type { OutgoingMessage } from '../../types/message';
 
 const WITHOUT_NUMBER = createFailedMessage('invalid number', { ...UNSENT, toMasked: null });
@@ -31,9 +32,6 @@ async function renderOutbox(messages: OutgoingMessage[], role: 'admin' | 'operat
   await screen.findByRole('button', { name: 'All 2,814' });
   return adapters;
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 it.each([
   ['sendDelay', /Held briefly in case of an undo/],

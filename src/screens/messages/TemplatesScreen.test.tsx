@@ -4,6 +4,7 @@ import { PARCEL_STATUSES } from '../../domain/status';
 import { createFakeAdapters } from '../../testing/createFakeAdapters';
 import { createErrorResponse } from '../../testing/fakeHttp';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/userActions';
 
 const DEFAULT_BODY = '{owner}님 {status}';
 const CONTEXT = {
@@ -32,7 +33,6 @@ async function renderTemplates(context = {}) {
 
 const getInput = () => screen.getByLabelText('Wording');
 const enterBody = (body: string) => fireEvent.changeText(getInput(), body);
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 it("previews the wording on one of the project's parcels", async () => {
   await renderTemplates();

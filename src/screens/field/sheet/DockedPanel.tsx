@@ -1,14 +1,13 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '../../../components/Touchable';
+import { slideToRest, useSlideIn } from '../../../hooks/useSlideIn';
 import { createStyles, useStyles, useTheme } from '../../../theme';
 
-const ENTRY_DISTANCE = 48;
-const SLIDE_DURATION_MS = 160;
 const DRAG_SLOP = 10;
 const CLOSE_DISTANCE = 64;
 /** Room above the panel for the selected parcel. */
@@ -24,11 +23,6 @@ export type DockedPanelProps = {
   onHeightChange?(height: number): void;
 };
 
-function slideToRest(translateY: Animated.Value): void {
-  const config = { toValue: 0, duration: SLIDE_DURATION_MS, useNativeDriver: true };
-  Animated.timing(translateY, config).start();
-}
-
 /** A bottom sheet inside the screen. Dragging its header down closes it. */
 export function DockedPanel(props: DockedPanelProps): ReactElement {
   const { hasBackdrop, onClose, onHeightChange } = props;
@@ -36,16 +30,11 @@ export function DockedPanel(props: DockedPanelProps): ReactElement {
   const styles = useStyles(makeStyles);
   const { spacing } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const [translateY] = useState(() => new Animated.Value(ENTRY_DISTANCE));
+  const translateY = useSlideIn();
 
   const [scrollHeight, setScrollHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight > scrollHeight + 1;
-
-  useEffect(() => {
-    slideToRest(translateY);
-    return () => translateY.stopAnimation();
-  }, [translateY]);
 
   const drag = Gesture.Pan()
     .withTestId('sheet-drag')
