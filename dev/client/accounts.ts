@@ -21,9 +21,9 @@ export type Account = Schemas['ProfileResponse'] & {
   stack: StackAddress;
 };
 
-export type AccountOptions = { email?: string; displayName?: string };
+type AccountOptions = { email?: string; displayName?: string };
 
-export type MemberOptions = AccountOptions & {
+type MemberOptions = AccountOptions & {
   role: Schemas['Role'];
   workTeamId?: string;
   /** The projects that a collaborator may see. */
@@ -57,7 +57,7 @@ export function createWorkTeam(admin: Account, name: string): Promise<Schemas['W
   return getData(admin.api.POST('/work-teams', { body: { name } }));
 }
 
-export function listMails(stack: StackAddress, email: string): ReceivedMail[] {
+function listMails(stack: StackAddress, email: string): ReceivedMail[] {
   return readInbox(stack.directory, 'mails').filter(({ to }) => to === email);
 }
 

@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 
 export type ReceivedMail = { to: string; subject: string; text: string };
 
-export type MailSink = { port: number; stop(): Promise<void> };
+type MailSink = { port: number; stop(): Promise<void> };
 
 /** Starts an SMTP server on a free port that accepts every mail and forwards none. */
 export async function startMailSink(

@@ -6,7 +6,7 @@ export const REFUSAL_STATUSES = {
   reject: 0x45,
 };
 
-export type Refusal = keyof typeof REFUSAL_STATUSES;
+type Refusal = keyof typeof REFUSAL_STATUSES;
 
 /** `drop`, `ignore` and `hold` take the message, then disconnect, never answer or answer late. */
 export type SubmitAction = 'accept' | 'drop' | 'ignore' | 'hold' | Refusal;

@@ -5,9 +5,9 @@ import type { SmscBehavior } from './behavior';
 const ESM_CLASS_RECEIPT = 0x04;
 const REDELIVERY_DELAY_MS = 500;
 
-export type Receipt = { messageId: string; fields: Record<string, unknown> };
+type Receipt = { messageId: string; fields: Record<string, unknown> };
 
-export type ReceiptQueue = {
+type ReceiptQueue = {
   add(receipt: Receipt): void;
   /** Sends every unacknowledged receipt to the newly bound session, as a carrier does. */
   attachSession(session: Session): void;

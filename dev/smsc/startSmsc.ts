@@ -19,7 +19,7 @@ export type ReceivedMessage = {
   isLong: boolean;
 };
 
-export type SmscOptions = {
+type SmscOptions = {
   /** 0 takes a free port. The simulator listens on loopback only. */
   port: number;
   tls?: { key: string; cert: string };

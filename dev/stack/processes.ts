@@ -12,7 +12,7 @@ const RETAINED_LINE_COUNT = 20;
 
 export const runProgram = promisify(execFile);
 
-export type ProcessOptions = {
+type ProcessOptions = {
   name: string;
   command: [string, ...string[]];
   directory: string;

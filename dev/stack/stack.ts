@@ -11,7 +11,7 @@ import { findPython, runProgram, startProcess, waitForUrl, type ManagedProcess }
 import { buildDatabaseUrl, checkServices, queryMysql } from './services';
 import type { Teardown } from './teardown';
 
-export type StackOptions = {
+type StackOptions = {
   /** The database name, which is also the Redis key prefix. */
   name: string;
   /** Holds the file store, beat's schedule and the received mails and messages. */

@@ -10,7 +10,7 @@ import { checkServices, deleteRedisKeys, queryMysql } from './services';
 import { startStack, type Stack } from './stack';
 import type { Teardown } from './teardown';
 
-export type TemporaryStackOptions = {
+type TemporaryStackOptions = {
   /** The processes' output goes to .local/<logName>.log. */
   logName: string;
   apiCount?: number;

@@ -6,7 +6,7 @@ import type { Translate } from './fixtures';
 
 type ParcelReference = Pick<Parcel, 'id'>;
 
-export const STATUS_FILLS: Record<ParcelStatus, string> = {
+const STATUS_FILLS: Record<ParcelStatus, string> = {
   received: '#B9BFC8',
   scheduled: '#5B9BFF',
   started: '#FF8A1F',

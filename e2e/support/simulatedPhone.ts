@@ -7,7 +7,7 @@ import type { SyncEngine } from '../../src/services/sync/syncEngine';
 
 export const LINK_MODES = ['online', 'offline', 'losesResponses', 'duplicatesRequests'] as const;
 
-export type LinkMode = (typeof LINK_MODES)[number];
+type LinkMode = (typeof LINK_MODES)[number];
 
 const sendRequest = axios.getAdapter('http');
 

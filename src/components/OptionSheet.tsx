@@ -5,7 +5,7 @@ import { Divider } from './Divider';
 import { OptionRow, type OptionRowProps } from './OptionRow';
 import { Sheet } from './Sheet';
 
-export type Option<Value> = Pick<OptionRowProps, 'label' | 'description' | 'leading'> & {
+type Option<Value> = Pick<OptionRowProps, 'label' | 'description' | 'leading'> & {
   value: Value;
 };
 

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type Colors, type TextVariant, useTheme } from '../theme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   /** Defaults to `textSecondary` for the secondary and caption variants, otherwise to `text`. */
   color?: keyof Colors;

@@ -9,7 +9,7 @@ const COORDINATE_DECIMALS = 6;
 export type Destination = LatLng & { name: string };
 
 /** `osVersion` is the API level on Android and the system version on iOS. */
-export type CallerDevice = { isIos: boolean; osVersion: string | number };
+type CallerDevice = { isIos: boolean; osVersion: string | number };
 
 function buildExtras(config: KakaoConfig, { isIos, osVersion }: CallerDevice): object {
   const { applicationId, androidKeyHash, appVersion } = config;

@@ -1,8 +1,8 @@
-export const MIN_PASSWORD_LENGTH = 10;
+const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
 export const PASSWORD_RULES = ['length', 'letter', 'digit', 'notEmail'] as const;
 
-export type PasswordRule = (typeof PASSWORD_RULES)[number];
+type PasswordRule = (typeof PASSWORD_RULES)[number];
 
 export function listPolicyViolations(password: string, email: string): PasswordRule[] {
   // The server counts composed code points, not UTF-16 units.

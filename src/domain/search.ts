@@ -15,7 +15,7 @@ export type SearchableParcel = {
 };
 
 /** The parcels in label order, each with the text that queries are matched against. */
-export type SearchIndex<Parcel> = {
+type SearchIndex<Parcel> = {
   parcel: Parcel;
   sortKey: string;
   searchText: string;

@@ -2,7 +2,7 @@ import type { Parcel, ParcelStatus } from '../types/parcel';
 import { isHigherStatus, PARCEL_STATUSES } from './status';
 
 /** `reachedAt` is undefined for a status that was skipped or has no event. */
-export type TimelineStep = { status: ParcelStatus; isReached: boolean; reachedAt?: string };
+type TimelineStep = { status: ParcelStatus; isReached: boolean; reachedAt?: string };
 
 export function buildTimeline(parcel: Pick<Parcel, 'status' | 'history'>): TimelineStep[] {
   const standingEvents = parcel.history.filter(({ undone }) => !undone);

@@ -4,7 +4,7 @@ import type { StatusEvent } from '../types/parcel';
 
 const UNDO_WINDOW_MINUTES = 10;
 
-export type UndoOption = { event: StatusEvent; expiresAtMs: number };
+type UndoOption = { event: StatusEvent; expiresAtMs: number };
 
 export function findLatestOwnEvent(
   history: readonly StatusEvent[],

@@ -3,7 +3,7 @@ import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
 import { ko } from './ko';
 
-export type Language = 'ko' | 'en';
+type Language = 'ko' | 'en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -13,7 +13,7 @@ export type FakeRequest = {
 /** "hang" never answers, so the request fails once its timeout has elapsed. */
 export type FakeResponse =
   { status?: number; body?: unknown } | 'networkError' | 'timeout' | 'hang';
-export type FakeHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
+type FakeHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 export function createErrorResponse(status: number, code: string): FakeResponse {
   return { status, body: { code, detail: code } };

@@ -4,7 +4,7 @@ import type {
   WebSocketHandlers,
 } from '../adapters/webSocket';
 
-export class FakeWebSocketConnection implements WebSocketConnection {
+class FakeWebSocketConnection implements WebSocketConnection {
   readonly sentFrames: unknown[] = [];
   isClosed = false;
 

@@ -3,7 +3,7 @@ import { type IndexedShape, searchShapes, type ShapeIndex } from './shapeIndex';
 import { getViewportBounds } from './viewport';
 
 /** Google's map lags with more polygons than this. */
-export const MAX_DRAWN_SHAPES = 400;
+const MAX_DRAWN_SHAPES = 400;
 /** Below this level a paddy is only a few pixels wide. */
 export const MIN_SHAPE_ZOOM = 14;
 /** Shapes just off screen are drawn too, so that a short pan uncovers no gap. */

@@ -4,7 +4,7 @@ import { ListGroup } from '../../components/ListGroup';
 import type { Progress } from '../../types/parcel';
 import { ProgressRow } from './ProgressRow';
 
-export type NamedProgress = Progress & { id: string | null; name: string };
+type NamedProgress = Progress & { id: string | null; name: string };
 
 type ProgressSectionProps = { title: string; rows: readonly NamedProgress[] };
 

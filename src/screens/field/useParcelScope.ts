@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 /** Which parcels an admin sees. Other roles have only what the server gives them. */
 export type ParcelScope = 'mine' | 'all';
 
-export type ParcelScopeState = [scope: ParcelScope, setScope: (scope: ParcelScope) => void];
+type ParcelScopeState = [scope: ParcelScope, setScope: (scope: ParcelScope) => void];
 
 export const ParcelScopeContext = createContext<ParcelScopeState | null>(null);
 

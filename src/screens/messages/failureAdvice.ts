@@ -2,7 +2,7 @@ import type { OutgoingMessage } from '../../types/message';
 
 type FailureReason = NonNullable<OutgoingMessage['error']>;
 
-export type FailureAdvice = {
+type FailureAdvice = {
   adviceKey: FailureReason | 'askAdmin' | 'newRecipient' | 'outdated';
   canResend: boolean;
   /** What an admin can repair before the resend. */

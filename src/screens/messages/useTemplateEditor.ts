@@ -16,7 +16,7 @@ import { useToast } from '../../stores/useToast';
 import type { MessageTemplate, TemplateContext } from '../../types/message';
 import type { ParcelStatus } from '../../types/parcel';
 
-export type TemplateData = { templates: MessageTemplate[]; context: TemplateContext };
+type TemplateData = { templates: MessageTemplate[]; context: TemplateContext };
 export type TemplateEdit = Partial<Pick<MessageTemplate, 'body' | 'enabled'>>;
 
 /** A template with its unsaved edits applied. */

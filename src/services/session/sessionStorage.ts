@@ -3,9 +3,9 @@ import type { Session } from '../../types/session';
 import { createMutex } from '../storage/mutex';
 
 /** One record, so that a token is never paired with another member's profile. */
-export type StoredSession = Pick<Session, 'refreshToken' | 'member'>;
+type StoredSession = Pick<Session, 'refreshToken' | 'member'>;
 
-export type SessionStorage = {
+type SessionStorage = {
   load(): Promise<StoredSession | null>;
   /** Passing null removes the stored session. */
   save(session: StoredSession | null): Promise<void>;

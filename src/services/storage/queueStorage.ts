@@ -6,7 +6,7 @@ import type { QueueEntry } from '../../types/sync';
 import { parseJson } from '../parseJson';
 import { findKeys, readValues } from './readStorage';
 
-export type QueueStorage = {
+type QueueStorage = {
   /** `entries` are in enqueue order. Unreadable entries stay in storage until they are removed. */
   readEntries(): Promise<{ entries: QueueEntry[]; unreadableIds: string[] }>;
   writeEntry(entry: QueueEntry): Promise<void>;

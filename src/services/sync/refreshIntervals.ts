@@ -1,7 +1,7 @@
 import type { Role } from '../../types/session';
 
 /** The shortest time between two requests that live signals prompt. The first one is immediate. */
-export type RefreshIntervals = {
+type RefreshIntervals = {
   openProjectMs: number;
   projectListMs: number;
   otherProjectMs: number;

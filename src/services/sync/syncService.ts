@@ -18,7 +18,7 @@ export type SyncService = {
   start(): Unsubscribe;
 };
 
-export type SyncServiceOptions = {
+type SyncServiceOptions = {
   adapters: Pick<
     Adapters,
     'appState' | 'clock' | 'crashReporter' | 'idGenerator' | 'network' | 'storage'

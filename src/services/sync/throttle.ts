@@ -1,4 +1,4 @@
-export type Throttle = {
+type Throttle = {
   /** Runs `callback` now, or at the end of the interval that an earlier call with `key` began. */
   run(key: string, intervalMs: number, callback: () => void): void;
   cancelAll(): void;

@@ -7,7 +7,7 @@ import type { Parcel, StatusEvent } from '../../../types/parcel';
 
 const TICK_MS = 1_000;
 
-export type UndoCountdown = { event: StatusEvent; remainingMs: number };
+type UndoCountdown = { event: StatusEvent; remainingMs: number };
 
 /** Renders every second while the member's last change can be undone. */
 export function useUndoCountdown(parcel: Parcel): UndoCountdown | null {

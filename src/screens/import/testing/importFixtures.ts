@@ -1,6 +1,6 @@
 import type { ImportDetails, ImportDiff, ImportJob } from '../../../types/import';
 
-export function createDiff(overrides: Partial<ImportDiff> = {}): ImportDiff {
+function createDiff(overrides: Partial<ImportDiff> = {}): ImportDiff {
   return {
     addedCount: 3,
     updatedCount: 0,
