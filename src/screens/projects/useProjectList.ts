@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Figure } from '../../components/FigureStrip';
+import { sortActiveFirst } from '../../domain/projectOrder';
 import { useManualRefresh, type ManualRefresh } from '../../hooks/useManualRefresh';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ProjectListState } from '../../services/sync/projectList';
+import { useAppContext } from '../../stores/useAppContext';
 import { useProjects } from '../../stores/useProjects';
 import { useMember } from '../../stores/useSession';
 import { useSyncState } from '../../stores/useSyncState';
@@ -21,6 +23,7 @@ export function useProjectList(): ProjectListModel {
   const { t } = useTranslation('projects');
   const { formatNumber } = useFormatters();
   const { role } = useMember();
+  const { clock } = useAppContext().adapters;
   const listState = useProjects();
   const { isOnline, issueCount, pendingCount, syncNow } = useSyncState();
   const refresh = useManualRefresh(syncNow);
@@ -46,6 +49,7 @@ export function useProjectList(): ProjectListModel {
   return {
     ...listState,
     ...refresh,
+    projects: sortActiveFirst(projects, clock.now()),
     figures: [
       { label: t('list.projectCount'), value: formatCount(projects.length) },
       { label: t('list.openParcelCount'), value: formatCount(parcelCount - completedCount) },
