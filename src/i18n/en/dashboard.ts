@@ -13,6 +13,7 @@ export const dashboard: Catalog<typeof source> = {
   outdated: {
     title: 'Last updated: {{time}}',
     offline: 'The figures update when you are back online.',
+    totalsOnly: 'Progress by work team and operator appears when you are back online.',
     pending: '{{count, number}} changes on this phone are not included yet.',
     pending_one: '1 change on this phone is not included yet.',
   },

@@ -10,6 +10,7 @@ export const dashboard = {
   outdated: {
     title: '{{time}} 기준',
     offline: '연결되면 최신 현황으로 바뀝니다.',
+    totalsOnly: '팀별, 방제사별 현황은 연결되면 나타납니다.',
     pending: '이 기기의 동기화 대기 {{count, number}}건은 아직 빠져 있습니다.',
   },
   empty: {

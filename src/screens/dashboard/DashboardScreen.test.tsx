@@ -167,6 +167,19 @@ test('a cold start without a network shows the last figures with their time', as
   expect(screen.getByText('이준호')).toBeOnTheScreen();
 });
 
+test('the first opening without a network shows the totals of the project list', async () => {
+  const app = await server.startApp();
+  app.adapters.http.on('GET /dashboard', 'networkError');
+
+  await openDashboard(app);
+
+  expect(
+    await screen.findByText(/Progress by work team/, {}, { timeout: 5_000 }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Last updated: Today 09:00')).toBeOnTheScreen();
+  await expectProgress('33.3%');
+});
+
 test('signing out deletes the stored figures', async () => {
   const { adapters, context } = await openDashboard();
   await expectProgress('33.3%');

@@ -14,6 +14,7 @@ import { OutdatedNotice } from './OutdatedNotice';
 import { ProgressHeadline } from './ProgressHeadline';
 import { ProjectSections } from './ProjectSections';
 import { StatusTotalsCard } from './StatusTotalsCard';
+import { TotalsOnlyNotice } from './TotalsOnlyNotice';
 import { useDashboard } from './useDashboard';
 import { WorkTeamSections } from './WorkTeamSections';
 
@@ -27,13 +28,14 @@ export function DashboardScreen({
   const { workTeams, getWorkTeamName } = useDirectory();
   const dashboard = useDashboard(projectId);
   const { query, project, progress, connectionState, workTeamId } = dashboard;
-  const hasParcels = Boolean(project?.parcelCount);
+  const hasParcels = dashboard.hasTotalsOnly || Boolean(project?.parcelCount);
   const filterOptions = [
     { value: null, label: t('allWorkTeams') },
     ...workTeams.map(({ id, name }) => ({ value: id, label: name })),
   ];
   const importAction = {
     label: t('empty.action'),
+    icon: 'cloud-upload-outline' as const,
     onPress: () => navigation.navigate('Import', { projectId }),
   };
 
@@ -48,6 +50,14 @@ export function DashboardScreen({
       {progress && hasParcels && <ProgressHeadline progress={progress} />}
     </Header>
   );
+
+  if (dashboard.hasTotalsOnly) {
+    return (
+      <Screen layout="scrollWithHeader" header={header} refresh={dashboard.refresh}>
+        <TotalsOnlyNotice />
+      </Screen>
+    );
+  }
 
   return (
     <Screen layout="scrollWithHeader" header={header} refresh={dashboard.refresh}>

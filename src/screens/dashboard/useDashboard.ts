@@ -21,6 +21,8 @@ export type DashboardModel = {
   project: ProjectProgress | undefined;
   /** Of the selected work team, or else of the whole project. */
   progress: Progress | undefined;
+  /** True offline without a stored dashboard: `progress` then comes from the project list. */
+  hasTotalsOnly: boolean;
   connectionState: ConnectionState;
   workTeamId: string | null;
   setWorkTeamId(workTeamId: string | null): void;
@@ -40,8 +42,11 @@ export function useDashboard(projectId: string): DashboardModel {
   const isLive = useIsLive();
   const { isOnline } = useSyncState();
   const project = query.data?.projects[0];
+  const hasTotalsOnly =
+    !query.data && isConnectionError(query.error) && Boolean(listedProject?.parcelCount);
 
   function getProgress(): Progress | undefined {
+    if (hasTotalsOnly) return listedProject;
     if (!project || workTeamId === null) return project;
     return project.workTeams.find(({ id }) => id === workTeamId) ?? EMPTY_PROGRESS;
   }
@@ -61,6 +66,7 @@ export function useDashboard(projectId: string): DashboardModel {
     workTeamQuery,
     project,
     progress: getProgress(),
+    hasTotalsOnly,
     connectionState: getConnectionState(),
     workTeamId,
     setWorkTeamId,
