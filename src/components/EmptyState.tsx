@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, useStyles } from '../theme';
 import { Button } from './Button';
@@ -15,6 +15,9 @@ type EmptyStateProps = {
   action?: { label: string; onPress(): void; icon?: IconName; isLoading?: boolean };
 };
 
+// Below this height a full-size illustration pushes the action off the screen.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
 /** Every empty, no-results, offline and error state. It centres itself in the free space. */
 export function EmptyState({
   illustration,
@@ -24,9 +27,10 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles(makeStyles);
+  const size = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 72 : undefined;
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} badge={badge} />
+      <Illustration name={illustration} badge={badge} size={size} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>

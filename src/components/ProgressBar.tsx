@@ -38,7 +38,7 @@ const makeStyles = createStyles(({ colors, radius }) => ({
     flexDirection: 'row',
     height: 10,
     borderRadius: radius.pill,
-    backgroundColor: colors.input,
+    backgroundColor: colors.border,
     overflow: 'hidden',
   },
 }));

@@ -21,7 +21,7 @@ export function SegmentedStatusBar({ areas, isOnHeader }: SegmentedStatusBarProp
     ({ area }) => area > 0,
   );
   const totalArea = segments.reduce((sum, { area }) => sum + area, 0);
-  const trackColor = isOnHeader ? colors.headerOverlay : colors.input;
+  const trackColor = isOnHeader ? colors.headerOverlay : colors.border;
 
   return (
     <View aria-hidden style={[styles.bar, totalArea === 0 && { backgroundColor: trackColor }]}>

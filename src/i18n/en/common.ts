@@ -7,6 +7,7 @@ export const common: Catalog<typeof source> = {
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
+    clearSearch: 'Clear search',
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
@@ -32,7 +33,7 @@ export const common: Catalog<typeof source> = {
   dates: {
     today: 'Today',
     yesterday: 'Yesterday',
-    shortFormat: 'MMM D',
+    shortFormat: 'MMM\u00A0D',
     fullFormat: 'MMM D, YYYY',
   },
   states: {

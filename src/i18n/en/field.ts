@@ -41,7 +41,6 @@ export const field: Catalog<typeof source> = {
     searchPlaceholder: 'Lot number, owner or crop',
     noResultsTitle: 'No matching parcels',
     noResultsMessage: 'Check the lot number, owner or crop.',
-    clearSearch: 'Clear search',
     swipeHint: 'Swipe right for the next status',
     advanced: '{{parcel}} · {{status}}',
     undo: 'Undo',

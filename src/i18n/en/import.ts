@@ -54,7 +54,7 @@ export const importCatalog: Catalog<typeof source> = {
   mapping: {
     title: 'Check the file’s columns',
     suggested: 'These were chosen from the column names and values.',
-    keyNotFound: 'No parcel number column was found. Please choose it.',
+    keyNotFound: 'No parcel number column was found. Choose it below.',
     keyField: 'Parcel number (required)',
     chooseKey: 'Choose a column',
     keyHint: 'Its value must differ for every parcel',
@@ -165,7 +165,7 @@ export const importCatalog: Catalog<typeof source> = {
     fileStoreFull: 'The server is out of space. Tell whoever runs it, then try again.',
     fileUnreadable: 'The file could not be opened. Download it to the phone and choose it again.',
     importBusy: 'An earlier file is still being processed. Try again in a moment.',
-    importOutdated: 'The file or its columns changed meanwhile. Please check them again.',
+    importOutdated: 'The file or its columns changed meanwhile. Check them again.',
     nothingToImport: 'No row can be imported.',
   },
 };

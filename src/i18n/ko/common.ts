@@ -4,6 +4,7 @@ export const common = {
     back: '뒤로',
     cancel: '취소',
     clear: '지우기',
+    clearSearch: '검색어 지우기',
     close: '닫기',
     delete: '삭제',
     done: '완료',

@@ -38,7 +38,6 @@ export const field = {
     searchPlaceholder: '지번, 농가 이름, 작물',
     noResultsTitle: '찾는 필지가 없습니다',
     noResultsMessage: '지번, 농가 이름, 작물을 다시 확인해 주세요.',
-    clearSearch: '검색어 지우기',
     swipeHint: '오른쪽으로 밀면 다음 상태로',
     advanced: '{{parcel}} · {{status}}',
     undo: '되돌리기',

@@ -103,14 +103,14 @@ export const importCatalog = {
   diff: {
     kept: '기존 필지의 상태, 배정, 메모는 유지됩니다.',
     removeMissing: '파일에 없는 {{count, number}}필지 삭제',
-    removeMissingHint: '접수 상태에서 진행된 적 없는 필지만 삭제합니다.',
+    removeMissingHint: '진행 기록이 없는 필지만 삭제합니다.',
   },
   rows: {
     number: '{{row, number}}행',
     changed: '{{fields}} 변경',
     moved: '{{metres, number}}m 이동',
     added: '새로 추가됩니다',
-    removable: '삭제를 켜면 삭제됩니다',
+    removable: '위의 삭제 스위치를 켜면 사업에서 빠집니다',
     notRemovable: '진행 기록이 있어 그대로 남습니다',
   },
   rejects: {
@@ -144,13 +144,13 @@ export const importCatalog = {
     added: '추가',
     updated: '변경',
     removed: '삭제',
-    messages: '접수 문자 {{count, number}}건을 발송 대기에 올렸습니다.',
+    messages: '접수 문자 {{count, number}}건이 발송 대기 중입니다.',
     openMap: '지도에서 보기',
   },
   failures: importFailures,
   errors: {
     uploadTooLarge: '50MB를 넘는 파일입니다. 필지 파일만 압축하거나 읍·면별로 나누어 주세요.',
-    fileStoreFull: '서버 저장 공간이 부족합니다. 서버 담당자에게 알린 뒤 다시 시도해 주세요.',
+    fileStoreFull: '서버 저장 공간이 부족합니다. 서버 운영자에게 알린 뒤 다시 시도해 주세요.',
     fileUnreadable: '파일을 열지 못했습니다. 휴대전화에 내려받은 뒤 다시 골라 주세요.',
     importBusy: '앞서 올린 파일을 처리하고 있습니다. 잠시 후 다시 시도해 주세요.',
     importOutdated: '그사이 파일이나 열 연결이 바뀌었습니다. 다시 확인해 주세요.',

@@ -67,7 +67,7 @@ export const importFailures = {
   fileStoreFull: {
     title: '서버 저장 공간이 부족합니다',
     cause: '파일을 끝까지 처리하지 못했습니다.',
-    fix: '서버 담당자에게 알리고, 공간이 확보되면 같은 파일을 다시 올려 주세요.',
+    fix: '서버 운영자에게 알리고, 공간이 확보되면 같은 파일을 다시 올려 주세요.',
   },
   processingFailed: {
     title: '파일을 처리하지 못했습니다',

@@ -41,11 +41,13 @@ export function SelectionList({ assignment }: SelectionListProps): ReactElement 
         placeholder={t('field:list.searchPlaceholder')}
       />
       {shapes && shapes.length > 0 && (
-        <Checkbox
-          label={t('list.selectAll', { count: shapes.length })}
-          isChecked={areAllSelected}
-          onChange={(isChecked) => setSelected(shapes, isChecked)}
-        />
+        <View style={styles.selectAll}>
+          <Checkbox
+            label={t('list.selectAll', { count: shapes.length })}
+            isChecked={areAllSelected}
+            onChange={(isChecked) => setSelected(shapes, isChecked)}
+          />
+        </View>
       )}
       {!shapes && <SkeletonCards />}
     </View>
@@ -71,10 +73,11 @@ export function SelectionList({ assignment }: SelectionListProps): ReactElement 
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={noResults}
-        renderItem={({ item: { id } }) => (
+        renderItem={({ item: { id }, index }) => (
           <SelectionRow
             parcel={parcels.getParcel(id)}
             isSelected={selectedIds.has(id)}
+            isLast={index + 1 === shapes?.length}
             onChange={setSelected}
           />
         )}
@@ -83,8 +86,14 @@ export function SelectionList({ assignment }: SelectionListProps): ReactElement 
   );
 }
 
-const makeStyles = createStyles(({ colors, spacing }) => ({
+const makeStyles = createStyles(({ colors, radius, spacing }) => ({
   list: { flex: 1, paddingTop: spacing.sm, backgroundColor: colors.background },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { gap: spacing.xs },
+  header: { gap: spacing.sm },
+  selectAll: {
+    paddingHorizontal: spacing.md,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
 }));

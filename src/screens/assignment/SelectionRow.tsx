@@ -13,12 +13,14 @@ import { useHolderName } from './useHolderName';
 type SelectionRowProps = {
   parcel: Parcel | undefined;
   isSelected: boolean;
+  isLast: boolean;
   onChange(parcels: Parcel[], isSelected: boolean): void;
 };
 
 export const SelectionRow = memo(function SelectionRow({
   parcel,
   isSelected,
+  isLast,
   onChange,
 }: SelectionRowProps): ReactElement | null {
   const styles = useStyles(makeStyles);
@@ -32,7 +34,7 @@ export const SelectionRow = memo(function SelectionRow({
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLast && styles.last]}>
       <Checkbox
         label={parcel.displayLabel}
         description={joinDetails(details)}
@@ -44,6 +46,13 @@ export const SelectionRow = memo(function SelectionRow({
   );
 });
 
-const makeStyles = createStyles(({ colors, spacing }) => ({
-  row: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },
+const makeStyles = createStyles(({ colors, radius, spacing }) => ({
+  row: {
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

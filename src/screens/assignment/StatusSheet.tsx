@@ -11,7 +11,7 @@ import { PARCEL_STATUSES } from '../../domain/status';
 import { useTranslateError } from '../../i18n/translateError';
 import { type BulkSheetProps, SelectionSheet } from './SelectionSheet';
 import { StatusPreviewNotice } from './StatusPreviewNotice';
-import { StatusTile } from './StatusTile';
+import { StatusSwatch } from '../../components/StatusSwatch';
 import { useStatusChange } from './useStatusChange';
 
 export function StatusSheet(props: BulkSheetProps): ReactElement {
@@ -61,7 +61,7 @@ export function StatusSheet(props: BulkSheetProps): ReactElement {
             key={status}
             label={t(`common:status.${status}`)}
             description={t('status.moving', { count })}
-            leading={<StatusTile status={status} />}
+            leading={<StatusSwatch status={status} />}
             isSelected={status === change.status}
             onPress={() => change.selectStatus(status)}
           />

@@ -38,6 +38,7 @@ export function ConfirmFooter({ job, diff }: ConfirmFooterProps): ReactElement {
           variant="secondary"
           isDisabled={request.isPending}
           onPress={() => updateDraft({ isMappingAccepted: false })}
+          style={styles.mappingButton}
         />
         <Button
           label={t('confirm.action', { count: job.parcelsOk })}
@@ -74,5 +75,6 @@ export function ConfirmFooter({ job, diff }: ConfirmFooterProps): ReactElement {
 
 const makeStyles = createStyles(({ spacing }) => ({
   buttons: { flexDirection: 'row', gap: spacing.sm },
+  mappingButton: { minWidth: 96 },
   mainButton: { flex: 1 },
 }));

@@ -13,7 +13,7 @@ import { useJobRequest } from './useImportJob';
 type DiscardButtonProps = { job: ImportJob };
 
 export function DiscardButton({ job }: DiscardButtonProps): ReactElement {
-  const { t } = useTranslation(['import', 'common']);
+  const { t } = useTranslation('import');
   const translateError = useTranslateError();
   const styles = useStyles(makeStyles);
   const { api } = useAppContext();
@@ -34,7 +34,6 @@ export function DiscardButton({ job }: DiscardButtonProps): ReactElement {
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
-        cancelLabel={t('common:actions.close')}
         isLoading={request.isPending}
         error={request.error && translateError(request.error)}
         onConfirm={() => request.mutate()}

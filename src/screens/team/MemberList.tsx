@@ -64,6 +64,7 @@ export function MemberList({ overview }: MemberListProps): ReactElement {
           illustration="search"
           title={t('members.noResultsTitle')}
           message={t('members.noResultsMessage')}
+          action={{ label: t('common:actions.clearSearch'), onPress: () => setSearch('') }}
         />
       )}
       {overview.members.length === 1 && <Notice tone="info" message={t('members.aloneHint')} />}

@@ -17,10 +17,10 @@ export function GroupHeader({ status, parcelCount, areaM2 }: GroupHeaderProps): 
   return (
     <View accessible role="heading" testID={`group-${status}`} style={styles.header}>
       <StatusBadge status={status} />
-      <Text variant="secondary" style={styles.count}>
-        {t('units.parcelCount', { count: parcelCount })}
+      <Text variant="secondary">{t('units.parcelCount', { count: parcelCount })}</Text>
+      <Text variant="secondary" style={styles.area}>
+        {formatPyeong(areaM2)}
       </Text>
-      <Text variant="secondary">{formatPyeong(areaM2)}</Text>
     </View>
   );
 }
@@ -33,5 +33,5 @@ const makeStyles = createStyles(({ spacing }) => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  count: { flexGrow: 1 },
+  area: { marginLeft: 'auto' },
 }));

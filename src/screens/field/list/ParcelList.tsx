@@ -32,7 +32,7 @@ const getItemType = (item: ParcelListItem): string => typeof item;
 
 export function ParcelList(props: ParcelListProps): ReactElement {
   const { groups, query, getParcel, onOpen, onAdvance } = props;
-  const { t } = useTranslation('field');
+  const { t } = useTranslation(['field', 'common']);
   const styles = useStyles(makeStyles);
   const listRef = useRef<FlashListRef<ParcelListItem>>(null);
   const items = useMemo(() => (groups ? flattenGroups(groups) : []), [groups]);
@@ -81,7 +81,7 @@ export function ParcelList(props: ParcelListProps): ReactElement {
           illustration="search"
           title={t('list.noResultsTitle')}
           message={t('list.noResultsMessage')}
-          action={{ label: t('list.clearSearch'), onPress: props.onClearSearch }}
+          action={{ label: t('common:actions.clearSearch'), onPress: props.onClearSearch }}
         />
       }
     />

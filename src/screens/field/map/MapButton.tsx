@@ -58,6 +58,12 @@ const makeStyles = createStyles(({ colors, radius, shadows, sizes, spacing }) =>
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  primary: { backgroundColor: colors.primary },
+  // The outline separates the dark fill from the satellite layer and from cluster markers.
+  primary: {
+    paddingHorizontal: spacing.lg - 2,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
   shrink: { flexShrink: 1 },
 }));

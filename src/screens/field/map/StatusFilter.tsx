@@ -7,7 +7,7 @@ import { PARCEL_STATUSES } from '../../../domain/status';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useTheme } from '../../../theme';
 import type { ParcelStatus, Progress } from '../../../types/parcel';
-import { StatusSwatch } from '../StatusSwatch';
+import { StatusSwatch } from '../../../components/StatusSwatch';
 import { MapButton } from './MapButton';
 
 type StatusFilterProps = {

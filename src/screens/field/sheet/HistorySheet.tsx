@@ -9,7 +9,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useDirectory } from '../../../stores/useDirectory';
 import { createStyles, useStyles } from '../../../theme';
 import type { Parcel } from '../../../types/parcel';
-import { StatusSwatch } from '../StatusSwatch';
+import { StatusSwatch } from '../../../components/StatusSwatch';
 
 type HistorySheetProps = { parcel: Parcel; onClose(): void };
 

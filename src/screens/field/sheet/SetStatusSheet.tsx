@@ -7,7 +7,7 @@ import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
 import { isHigherStatus, PARCEL_STATUSES } from '../../../domain/status';
 import type { Parcel, ParcelStatus } from '../../../types/parcel';
-import { StatusSwatch } from '../StatusSwatch';
+import { StatusSwatch } from '../../../components/StatusSwatch';
 import { useMessageHint } from './useMessageHint';
 
 type SetStatusSheetProps = {

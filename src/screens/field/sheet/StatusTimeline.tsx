@@ -40,6 +40,6 @@ export function StatusTimeline({ parcel }: StatusTimelineProps): ReactElement {
 const makeStyles = createStyles(({ colors, fonts, radius, spacing }) => ({
   timeline: { flexDirection: 'row', gap: spacing.xs },
   step: { flex: 1 },
-  bar: { height: 6, marginBottom: 6, borderRadius: radius.pill, backgroundColor: colors.input },
+  bar: { height: 6, marginBottom: 6, borderRadius: radius.pill, backgroundColor: colors.border },
   reached: { fontFamily: fonts.bold },
 }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { STATUS_ICONS } from '../../components/StatusBadge';
-import { createStyles, useStyles, useTheme } from '../../theme';
-import type { ParcelStatus } from '../../types/parcel';
+import { Icon } from './Icon';
+import { STATUS_ICONS } from './StatusBadge';
+import { createStyles, useStyles, useTheme } from '../theme';
+import type { ParcelStatus } from '../types/parcel';
 
 /** A null status stands for all of them. */
 type StatusSwatchProps = { status: ParcelStatus | null };
