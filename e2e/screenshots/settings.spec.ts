@@ -1,4 +1,5 @@
 import { addMember } from '../../dev/client/accounts';
+import { getData } from '../../dev/client/apiClient';
 import { assignParcels, importParcels, setStatus } from '../../dev/client/projects';
 import { FieldPage } from '../support/field';
 import { expect, test } from '../support/fixtures';
@@ -61,4 +62,42 @@ test('settings with unsent changes', async ({
   await page.getByRole('button', { name: t('actions.back') }).click();
   await field.openParcel(parcels[1]!);
   await captureScreen('settings-issues-on-parcel');
+});
+
+test('settings of a collaborator with unsendable changes', async ({
+  admin,
+  captureScreen,
+  context,
+  openApp,
+  page,
+  project,
+  t,
+}) => {
+  const operator = await addMember(admin, { role: 'operator' });
+  const parcels = await importParcels(admin, project.id, { parcels: [{}] });
+  await assignParcels(admin, project.id, parcels, { assignee: operator.uid });
+  const field = new FieldPage(page, t);
+  await openApp(operator);
+  await field.openProject(project);
+  await field.expectStatus(parcels[0]!, 'received');
+  await context.setOffline(true);
+  await field.advanceParcel(parcels[0]!, 'scheduled');
+  await page
+    .getByRole('button', { name: t('settings:banner.offlinePending', { count: 1 }) })
+    .click();
+
+  await getData(
+    admin.api.PUT('/members/{member_id}', {
+      params: { path: { member_id: operator.uid } },
+      body: { role: 'collaborator', projectIds: [project.id] },
+    }),
+  );
+  await context.setOffline(false);
+  await expect(page.getByText(t('settings:discard.notice'))).toBeVisible();
+  await captureScreen('settings-unsendable');
+
+  await page.getByRole('button', { name: t('settings:discard.action') }).click();
+  await captureScreen('settings-discard');
+  await page.getByRole('button', { name: t('settings:discard.confirm', { count: 1 }) }).click();
+  await expect(page.getByText(t('settings:sync.nothingPending'))).toBeVisible();
 });

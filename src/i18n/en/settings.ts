@@ -28,9 +28,9 @@ export const settings: Catalog<typeof source> = {
   discard: {
     notice:
       'Collaborators cannot change parcels. These changes are sent if an admin restores your role.',
-    action: 'Discard unsent changes',
+    action: 'Discard',
     title: 'Discard the unsent changes?',
-    message: 'They exist only on this phone. Tell your manager about any work you have done first.',
+    message: 'They exist only on this phone. First tell your manager what you have done.',
     confirm: 'Discard {{count, number}} changes',
     confirm_one: 'Discard 1 change',
   },

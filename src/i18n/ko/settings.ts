@@ -20,7 +20,7 @@ export const settings = {
   },
   discard: {
     notice: '협력업체는 필지를 바꿀 수 없습니다. 관리자가 역할을 되돌리면 아래 변경을 보냅니다.',
-    action: '보내지 못한 변경 삭제',
+    action: '삭제',
     title: '보내지 못한 변경을 삭제할까요?',
     message: '이 기기에만 있는 내용입니다. 이미 한 작업은 먼저 관리자에게 알려 주세요.',
     confirm: '{{count, number}}건 삭제',

@@ -62,7 +62,7 @@ test('an operator cannot discard pending changes', async () => {
 
   await openSettings(phone);
 
-  expect(screen.queryByText('Discard unsent changes')).toBeNull();
+  expect(screen.queryByText('Discard')).toBeNull();
 });
 
 test('a member who became a collaborator can discard the unsendable changes', async () => {
@@ -71,7 +71,7 @@ test('a member who became a collaborator can discard the unsendable changes', as
   await phone.setConnected(true);
   await openSettings(phone);
 
-  await pressButton('Discard unsent changes');
+  await pressButton('Discard');
   await pressButton('Discard 2 changes');
 
   expect(await screen.findByText('All changes are sent')).toBeOnTheScreen();
