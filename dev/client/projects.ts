@@ -1,6 +1,6 @@
 /** Creates projects and parcels, and changes them, through the API. */
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import dayjs from 'dayjs';
@@ -36,7 +36,8 @@ export function createProject(
 
 /** Writes a zip into the stack's directory and returns its path. */
 export function createZip(stack: StackAddress, options: ParcelZipOptions): Promise<string> {
-  return writeParcelZip(path.join(stack.directory, `${randomUUID()}.zip`), options);
+  const directory = mkdtempSync(path.join(stack.directory, 'zip-'));
+  return writeParcelZip(path.join(directory, 'parcels.zip'), options);
 }
 
 function waitForJob(admin: Account, jobId: string): Promise<ImportJob> {

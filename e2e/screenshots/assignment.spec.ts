@@ -77,3 +77,14 @@ test('assignment without parcels or a connection', async ({
   await expect(page.getByText(t('errors.networkError'))).toBeVisible();
   await captureScreen('assignment-status-offline');
 });
+
+test('20,000 parcels', async ({ admin, captureScreen, openApp, page, project, t }) => {
+  const count = 20_000;
+  await importParcels(admin, project.id, { parcels: count });
+  await openApp(admin);
+  await openAssignment(page, t, project);
+  await pressButton(page, t('assignment:modes.list'));
+  await page.getByRole('checkbox', { name: t('assignment:list.selectAll', { count }) }).click();
+  await expect(page.getByText(t('assignment:selection.count', { count }))).toBeVisible();
+  await captureScreen('assignment-list-20000');
+});

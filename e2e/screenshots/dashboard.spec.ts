@@ -63,3 +63,21 @@ test('dashboard without figures', async ({
   await expect(page.getByText(t('dashboard:empty.adminMessage'))).toBeVisible();
   await captureScreen('dashboard-empty');
 });
+
+test('first opened offline', async ({
+  admin,
+  captureScreen,
+  context,
+  openApp,
+  page,
+  project,
+  t,
+}) => {
+  await createWorkInProgress(admin, project);
+  await openApp(admin);
+  await page.getByText(t('projects:badges.onDevice')).waitFor();
+  await context.setOffline(true);
+  await openProjectTab(page, t, project, 'Dashboard');
+  await expect(page.getByText(t('dashboard:outdated.totalsOnly'))).toBeVisible();
+  await captureScreen('dashboard-totals-only');
+});
