@@ -182,7 +182,7 @@ test('outbox of an operator', async ({
 
   await messages.pressButton(t('actions.cancel'));
   await context.setOffline(true);
-  await expect(page.getByText(t('messages:outbox.notUpdated'))).toBeVisible();
+  await expect(page.getByText(t('states.refreshFailed'))).toBeVisible();
   await captureScreen('messages-outbox-operator-offline');
 });
 

@@ -67,7 +67,7 @@ test('members', async ({ admin, captureScreen, context, openApp, page, project, 
   await expect(page.getByText(t('errors.networkError'))).toBeVisible();
   await pressButton(page, t('actions.cancel'));
   await pressButton(page, t('actions.close'));
-  await expect(page.getByText(t('team:stale'))).toBeVisible();
+  await expect(page.getByText(t('states.refreshFailed'))).toBeVisible();
   await captureScreen('team-offline');
 });
 

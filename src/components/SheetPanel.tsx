@@ -51,6 +51,7 @@ export function SheetPanel({
       </View>
       <ScrollView
         alwaysBounceVertical={false}
+        persistentScrollbar
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.content}

@@ -41,6 +41,7 @@ export const common: Catalog<typeof source> = {
     offline: 'Offline',
     offlineTitle: 'No connection',
     offlineMessage: 'Try again where you have a signal.',
+    refreshFailed: 'Could not refresh. This is the list as last loaded.',
     errorTitle: 'Could not load this',
   },
   unsavedChanges: {

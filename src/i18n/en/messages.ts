@@ -94,7 +94,6 @@ export const messages: Catalog<typeof source> = {
     confirmResendMessage: 'If the first text arrived, the owner will get the same one twice.',
     gatewayUnreachable:
       'The SMS gateway is unreachable. If this lasts, tell whoever runs your server.',
-    notUpdated: 'Could not refresh. This is the list as last loaded.',
     emptyTitle: 'No texts yet',
     emptyMessage: 'When a parcel’s status changes, the text to its owner appears here.',
     emptyAction: 'See the templates',

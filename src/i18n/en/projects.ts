@@ -11,7 +11,6 @@ export const projects: Catalog<typeof source> = {
     completedParcelCount: 'Parcels done',
     noParcels: 'No parcels yet',
     progress: 'Progress {{percent}}%',
-    refreshFailed: 'The list could not be refreshed, so this is the saved copy.',
     adminEmptyTitle: 'Create your first project',
     adminEmptyMessage: 'Then upload an SHP file, and its parcels appear on the map.',
     memberEmptyTitle: 'Ask your manager to add you',

@@ -5,7 +5,6 @@ export const team: Catalog<typeof source> = {
   title: 'Team management',
   sections: { members: 'Members', workTeams: 'Work teams', invitations: 'Invites' },
   figures: { members: 'Active', workTeams: 'Work teams', invitations: 'Invited' },
-  stale: 'Could not update. This is the last list received.',
   saved: 'Saved.',
   access: {
     role: 'Role',

@@ -23,6 +23,7 @@ export const common = {
     offline: '오프라인',
     offlineTitle: '서버에 연결할 수 없습니다',
     offlineMessage: '신호가 잡히는 곳에서 다시 시도해 주세요.',
+    refreshFailed: '새로 불러오지 못해 마지막으로 받은 내용을 보여 드립니다.',
     errorTitle: '불러오지 못했습니다',
   },
   unsavedChanges: {

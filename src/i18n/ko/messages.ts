@@ -87,7 +87,6 @@ export const messages = {
     confirmResendMessage: '앞서 보낸 문자가 도착했다면 농가가 같은 문자를 두 번 받게 됩니다.',
     gatewayUnreachable:
       '문자 서버에 연결되지 않았습니다. 오래 이어지면 서버 운영자에게 알려 주세요.',
-    notUpdated: '새 내역을 불러오지 못해 마지막으로 받은 내역을 보여 드립니다.',
     emptyTitle: '아직 보낸 문자가 없습니다',
     emptyMessage: '농가에 보내는 문자가 여기에 나타납니다.',
     emptyAction: '문자 문구 보기',

@@ -8,7 +8,6 @@ export const projects = {
     completedParcelCount: '완료 필지',
     noParcels: '등록된 필지가 없습니다',
     progress: '진행률 {{percent}}%',
-    refreshFailed: '목록을 새로 불러오지 못해 저장된 내용을 보여 드립니다.',
     adminEmptyTitle: '첫 사업을 만들어 보세요',
     adminEmptyMessage: '사업을 만들고 SHP 파일을 올리면\n필지가 지도에 나타납니다.',
     memberEmptyTitle: '관리자에게 추가를 요청해 주세요',

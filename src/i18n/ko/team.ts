@@ -2,7 +2,6 @@ export const team = {
   title: '구성원과 팀',
   sections: { members: '구성원', workTeams: '팀', invitations: '초대' },
   figures: { members: '활동 중', workTeams: '운영 팀', invitations: '초대 대기' },
-  stale: '최신 정보를 불러오지 못했습니다. 마지막으로 받은 내용입니다.',
   saved: '저장했습니다.',
   access: {
     role: '역할',

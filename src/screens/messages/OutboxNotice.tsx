@@ -19,7 +19,7 @@ export function OutboxNotice({ query }: OutboxNoticeProps): ReactElement | null 
     query.data?.some(({ waitReason }) => waitReason === reason);
 
   function findMessage(): string | null {
-    if (isStale) return t('outbox.notUpdated');
+    if (isStale) return t('common:states.refreshFailed');
     if (hasWaitReason('noSenderNumber')) return t('templates.noSenderNumber');
     return hasWaitReason('gatewayUnreachable') ? t('outbox.gatewayUnreachable') : null;
   }

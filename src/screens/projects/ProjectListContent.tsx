@@ -56,7 +56,7 @@ export function ProjectListContent({
       {list.isOnline && list.error !== null && (
         <Notice
           tone="warning"
-          message={t('list.refreshFailed')}
+          message={t('common:states.refreshFailed')}
           action={{ label: t('common:actions.retry'), onPress: list.onRefresh }}
         />
       )}

@@ -55,7 +55,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
               <Notice
                 tone="warning"
                 icon="cloud-offline"
-                message={t('stale')}
+                message={t('common:states.refreshFailed')}
                 action={{ label: t('common:actions.retry'), onPress: query.refetch }}
               />
             )}
