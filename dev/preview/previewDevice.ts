@@ -65,6 +65,8 @@ export class PreviewLocationAdapter implements LocationAdapter {
       navigator.geolocation.getCurrentPosition(
         ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
         reject,
+        // While the map watches the position, a browser that does not move sends no newer fix.
+        { maximumAge: Infinity },
       ),
     );
   }

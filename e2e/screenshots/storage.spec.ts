@@ -1,6 +1,6 @@
 import { importParcels } from '../../dev/client/projects';
 import { FieldPage } from '../support/field';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('slow storage', async ({ admin, project, page, openApp, t, captureScreen }) => {
   await importParcels(admin, project.id, { parcels: 30 });
@@ -33,6 +33,7 @@ test('full storage', async ({ admin, project, page, openApp, t, captureScreen })
   });
   await field.nextStatusButton.click();
   await field.sheet.getByText(t('settings:errors.storageFull')).waitFor();
+  await expect(field.nextStatusButton).toBeEnabled();
   await captureScreen('storage-full-sheet');
 
   await page.getByRole('button', { name: t('settings:banner.storageFull') }).click();

@@ -3,7 +3,7 @@ import { Animated, type DimensionValue } from 'react-native';
 
 import { useTheme } from '../theme';
 
-type SkeletonProps = { width?: DimensionValue; height?: number };
+type SkeletonProps = { width?: DimensionValue; height?: DimensionValue };
 
 const PULSE_DURATION_MS = 700;
 

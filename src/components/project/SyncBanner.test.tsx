@@ -40,5 +40,5 @@ test('points to a rejected change', async () => {
 test('says that storage is full', async () => {
   await renderBanner(({ adapters }) => (adapters.storage.isFull = true));
 
-  expect(screen.getByText('Storage is full · your change was not saved')).toBeOnTheScreen();
+  expect(screen.getByText('Storage is full · change not saved')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ export const settings = {
   sync: {
     pendingLabel: '동기화 대기',
     pendingCount: '동기화 대기 {{count, number}}건',
-    nothingPending: '모든 변경을 보냈습니다',
+    nothingPending: '동기화 대기 없음',
     lastSync: '마지막 동기화 {{time}}',
     neverSynced: '아직 동기화하지 않았습니다',
     syncNow: '지금 동기화',

@@ -16,12 +16,19 @@ type FieldScreenProps = {
   parcels: FieldParcels;
   /** Stays mounted when the last parcel disappears, so that a note being typed is not lost. */
   sheet: ReactNode;
+  /** Replaces the skeleton cards while the stored parcels are read. */
+  skeleton?: ReactNode;
   /** Shown only when there is a parcel to show. */
   children: ReactNode;
 };
 
 /** The frame that the Map and List tabs share. */
-export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): ReactElement {
+export function FieldScreen({
+  parcels,
+  sheet,
+  skeleton,
+  children,
+}: FieldScreenProps): ReactElement {
   const { t } = useTranslation('field');
   const styles = useStyles(makeStyles);
   const { role } = useMember();
@@ -31,6 +38,20 @@ export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): Rea
   const subtitle = total > 0 ? t(`summary.${scope}`, { total, remaining }) : undefined;
   const isNoneAssigned =
     parcels.progress.parcelCount > 0 || (role === 'operator' && parcels.loadState === 'ready');
+
+  function renderContent(): ReactNode {
+    if (total > 0) return children;
+    if (skeleton && parcels.loadState === 'loading') return skeleton;
+    return (
+      <ScrollView contentContainerStyle={styles.state}>
+        {isNoneAssigned ? (
+          <NoneAssignedState isNarrowed={parcels.isNarrowed} />
+        ) : (
+          <NoParcelsState projectId={parcels.projectId} parcels={parcels} />
+        )}
+      </ScrollView>
+    );
+  }
 
   return (
     <Screen
@@ -43,17 +64,7 @@ export function FieldScreen({ parcels, sheet, children }: FieldScreenProps): Rea
           <Notice tone="warning" icon="cloud-download" message={t('states.incomplete')} />
         </View>
       )}
-      {total > 0 ? (
-        children
-      ) : (
-        <ScrollView contentContainerStyle={styles.state}>
-          {isNoneAssigned ? (
-            <NoneAssignedState isNarrowed={parcels.isNarrowed} />
-          ) : (
-            <NoParcelsState projectId={parcels.projectId} parcels={parcels} />
-          )}
-        </ScrollView>
-      )}
+      {renderContent()}
       {sheet}
     </Screen>
   );

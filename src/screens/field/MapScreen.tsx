@@ -5,6 +5,7 @@ import { ParcelMap } from '../../components/map/ParcelMap';
 import type { ProjectTabScreenProps } from '../../navigation/routes';
 import { FieldScreen } from './FieldScreen';
 import { MapControls } from './map/MapControls';
+import { MapSkeleton } from './map/MapSkeleton';
 import { useMapScreen } from './map/useMapScreen';
 import { ParcelSheet } from './sheet/ParcelSheet';
 
@@ -25,7 +26,7 @@ export function MapScreen({ navigation, route }: ProjectTabScreenProps<'Map'>): 
   );
 
   return (
-    <FieldScreen parcels={parcels} sheet={sheet}>
+    <FieldScreen parcels={parcels} sheet={sheet} skeleton={<MapSkeleton />}>
       <View style={styles.fill}>
         <ParcelMap {...mapProps} {...(parcelId !== null && { bottomInset: sheetHeight })} />
         {parcelId === null && (

@@ -20,7 +20,7 @@ function openSettings({ app }: TestPhone) {
 test('shows the last sync and the version when nothing is pending', async () => {
   await openSettings(await TestPhone.start(createFieldServer()));
 
-  expect(screen.getByText('All changes are sent')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing pending sync')).toBeOnTheScreen();
   expect(screen.getByText('Last sync: Today 09:00')).toBeOnTheScreen();
   expect(screen.getByText('SkyDure 1.0.0')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('Sync now sends the pending changes', async () => {
 
   await pressButton('Sync now');
 
-  expect(await screen.findByText('All changes are sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing pending sync')).toBeOnTheScreen();
   expect(server.getRecord('1').parcel.status).toBe('scheduled');
 });
 
@@ -74,7 +74,7 @@ test('a member who became a collaborator can discard the unsendable changes', as
   await pressButton('Discard');
   await pressButton('Discard 2 changes');
 
-  expect(await screen.findByText('All changes are sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing pending sync')).toBeOnTheScreen();
   expect(screen.queryByText(/You are not allowed to do this/)).toBeNull();
   expect(phone.listStorageKeys('queue:')).toEqual([]);
 });
