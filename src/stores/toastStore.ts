@@ -4,6 +4,8 @@ export type ToastOptions = {
   message: string;
   tone?: 'success' | 'danger' | 'neutral';
   action?: { label: string; onPress(): void };
+  /** The distance from the bottom inset, for a screen with a panel taller than one button. */
+  bottomOffset?: number;
 };
 
 export type ToastState = {

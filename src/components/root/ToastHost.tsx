@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable';
 const DURATION_MS = 3_500;
 const DURATION_WITH_ACTION_MS = 7_000;
 // Clears the tab bar and a one-button action bar.
-const BOTTOM_OFFSET = 92;
+const DEFAULT_BOTTOM_OFFSET = 92;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles(makeStyles);
@@ -29,12 +29,12 @@ export function ToastHost(): ReactElement | null {
   }, [toast, hideToast]);
 
   if (!toast) return null;
-  const { message, tone = 'success', action } = toast;
+  const { message, tone = 'success', action, bottomOffset = DEFAULT_BOTTOM_OFFSET } = toast;
 
   return (
     <View
       role="status"
-      style={[styles.toast, !action && styles.passive, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, !action && styles.passive, { bottom: bottom + bottomOffset }]}
     >
       {/* The toast is dark in both colour schemes. */}
       <Icon name={TONE_ICONS[tone]} color={THEMES.dark.tones[tone].text} />

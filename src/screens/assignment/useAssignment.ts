@@ -36,6 +36,9 @@ export type AssignmentModel = {
   completeChange(message: string): void;
 };
 
+// Clears SelectionPanel.
+const TOAST_BOTTOM_OFFSET = 216;
+
 export function useAssignment(projectId: string): AssignmentModel {
   const { haptics } = useAppContext().adapters;
   const engine = useSyncEngine();
@@ -80,7 +83,7 @@ export function useAssignment(projectId: string): AssignmentModel {
     setOpenSheet(null);
     clearSelection();
     haptics.playFeedback('success');
-    showToast({ message });
+    showToast({ message, bottomOffset: TOAST_BOTTOM_OFFSET });
     void engine.refreshProjects();
     void engine.pullParcels(projectId);
   }
