@@ -123,7 +123,7 @@ test('a swipe advances one parcel and Undo takes it back', async ({
   await expect.poll(() => getStatuses(admin, project)).toEqual(['received', 'received']);
 });
 
-test('a double tap advances once, and Undo says that the text has gone', async ({
+test('a double tap advances once, and Undo says that the message has gone', async ({
   admin,
   project,
   page,

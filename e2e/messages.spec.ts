@@ -65,7 +65,7 @@ test.describe('in English', () => {
   });
 });
 
-test('an admin corrects a number and the failed text is delivered to it', async ({
+test('an admin corrects a number and the failed message is delivered to it', async ({
   admin,
   listMessages,
   openApp,
@@ -88,7 +88,7 @@ test('an admin corrects a number and the failed text is delivered to it', async 
   expect(listMessages('010-1005-0003')).toHaveLength(1);
 });
 
-test('the Outbox pages to its oldest text and searches', async ({
+test('the Outbox pages to its oldest message and searches', async ({
   admin,
   openApp,
   page,

@@ -4,7 +4,7 @@ import { assignParcels, importParcels, setStatus } from '../dev/client/projects'
 import { FieldPage } from './support/field';
 import { expect, test } from './support/fixtures';
 
-/** Gives a new operator two started parcels, whose owner has had no text yet. */
+/** Gives a new operator two started parcels, whose owner has had no message yet. */
 async function prepareOperator(admin: Account, projectId: string, ownerPhone: string) {
   const template = { projectId, status: 'started', body: '{parcel}', enabled: false } as const;
   await getData(admin.api.PUT('/templates', { body: template }));

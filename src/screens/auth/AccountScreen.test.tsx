@@ -47,7 +47,7 @@ it.each([/^Leave team/, /^Delete account/])('warns of unsent changes under %s', 
   expect(screen.getByText('2 changes have not been sent')).toBeOnTheScreen();
 });
 
-it('discards the unsent changes on leaving, so that rejoining sends no outdated text', async () => {
+it('discards the unsent changes on leaving, so that rejoining sends no outdated message', async () => {
   const phone = await TestPhone.start(createFieldServer());
   phone.adapters.http.on('POST /sync', createErrorResponse(500, 'serverError'));
   await phone.advanceStatus('1');

@@ -13,7 +13,7 @@ import { type DashboardQuery, useDashboardQuery } from './useDashboardQuery';
 
 export type ConnectionState = 'live' | 'connecting' | 'offline';
 
-export type DashboardModel = {
+type DashboardModel = {
   title: string;
   query: DashboardQuery;
   /** The figures of the selected work team in every project. */

@@ -53,7 +53,7 @@ it('asks an admin without projects to create one', async () => {
 });
 
 it.each(['operator', 'collaborator'] as const)(
-  'refers an %s without projects to the manager',
+  'refers an %s without projects to the admin',
   async (role) => {
     await renderApp({ app: await new FakeServer().startApp({ member: { role } }) });
 

@@ -112,7 +112,7 @@ describe('order', () => {
     expect(requests.map(({ body }) => body.length)).toEqual([100, 100, 50]);
   });
 
-  test('a batch never separates a change from its undo, which would let its text go', async () => {
+  test('a batch never separates a change from its undo, which would let its message go', async () => {
     const { server, phone } = await startOffline();
     for (let index = 0; index < 99; index += 1) await phone.actions.saveNote('1', `메모 ${index}`);
     await phone.advanceStatus('2');

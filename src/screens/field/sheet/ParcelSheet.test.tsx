@@ -102,7 +102,7 @@ describe('next status', () => {
     expect(screen.getByText(expectedHint)).toBeOnTheScreen();
   });
 
-  it('says that no text is sent when the template is off', async () => {
+  it('says that no message is sent when the template is off', async () => {
     const server = createFieldServer(1);
     server.projects.get('100')!.messageStatuses = ['completed'];
     await renderSheet(server);
@@ -174,7 +174,7 @@ describe('Undo last', () => {
   it.each([
     ['queued', 0],
     ['delivered', 1],
-  ])('for a %s text shows %d warnings', async (state, expectedCount) => {
+  ])('for a %s message shows %d warnings', async (state, expectedCount) => {
     const server = createFieldServer(1);
     server.addRoute('GET /outbox', () => {
       const eventId = server.getRecord('1').parcel.history[0]?.id;
