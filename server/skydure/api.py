@@ -2,6 +2,7 @@
 
 import asyncio
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -30,6 +31,9 @@ from skydure.teams.router import router as teams_router
 # The import route sets its own, larger limit.
 MAX_REQUEST_BODY_BYTES = 4 * 1024 * 1024
 GZIP_LEVEL = 3
+# A thread that holds a project's lock waits this long for the interpreter after each query.
+# The default of 5 ms multiplies the lock's duration whenever another request is computing.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 ROUTERS = (
     auth_router,
@@ -83,4 +87,5 @@ def create_app() -> FastAPI:
     )
     # Otherwise every full collection during a large response traverses all imported modules.
     gc.freeze()
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     return app

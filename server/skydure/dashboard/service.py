@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Callable, Sequence
+from functools import lru_cache
 
 from sqlalchemy.orm import Session
 
@@ -9,6 +10,8 @@ from skydure.dashboard.totals import TotalRow, load_total_rows, summarize_rows
 from skydure.projects.access import get_project, list_visible_projects
 from skydure.projects.models import Project
 from skydure.teams.work_teams import get_work_team
+
+MAX_CACHED_GROUP_COUNT = 2048
 
 
 def build_dashboard(
@@ -32,7 +35,7 @@ def summarize_project(
 ) -> ProjectProgress:
     rows = load_total_rows(session, project)
     if work_team_id is not None:
-        rows = [row for row in rows if row.assigned_team_id == work_team_id]
+        rows = tuple(row for row in rows if row.assigned_team_id == work_team_id)
     return ProjectProgress(
         **dict(summarize_rows(rows)),
         id=project.id,
@@ -49,6 +52,12 @@ def summarize_groups(
     for row in rows:
         rows_by_group[get_group_id(row)].append(row)
     return [
-        GroupProgress(**dict(summarize_rows(group_rows)), id=group_id)
+        summarize_group(group_id, tuple(group_rows))
         for group_id, group_rows in rows_by_group.items()
     ]
+
+
+# A status change alters one operator's rows, so a dashboard reuses most of its summaries.
+@lru_cache(MAX_CACHED_GROUP_COUNT)
+def summarize_group(group_id: int | None, rows: tuple[TotalRow, ...]) -> GroupProgress:
+    return GroupProgress(**dict(summarize_rows(rows)), id=group_id)

@@ -1,6 +1,7 @@
 """Parcel counts and areas, grouped by work team, assignee and status."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
+from dataclasses import dataclass, field
 from decimal import Decimal
 from threading import Lock
 from typing import NamedTuple
@@ -15,7 +16,7 @@ from skydure.parcels.models import Parcel
 from skydure.parcels.status import ParcelStatus
 from skydure.projects.models import Project
 
-MAX_CACHED_REVISION_COUNT = 512
+MAX_CACHED_PROJECT_COUNT = 512
 
 
 class TotalRow(NamedTuple):
@@ -26,21 +27,41 @@ class TotalRow(NamedTuple):
     area_m2: Decimal
 
 
-# Every parcel change increments the revision, so a cached result is never stale.
-@cached(
-    LRUCache(MAX_CACHED_REVISION_COUNT),
-    key=lambda session, project: (project.id, project.revision),
-    lock=Lock(),
-)
-def load_total_rows(session: Session, project: Project) -> Sequence[TotalRow]:
-    """Call it only in a transaction that has not changed the project's parcels."""
+@dataclass
+class CacheEntry:
+    lock: Lock = field(default_factory=Lock)
+    revision: int = -1
+    rows: tuple[TotalRow, ...] = ()
+
+
+@cached(LRUCache(MAX_CACHED_PROJECT_COUNT), lock=Lock())
+def get_cache_entry(project_id: int) -> CacheEntry:
+    return CacheEntry()
+
+
+def load_total_rows(session: Session, project: Project) -> tuple[TotalRow, ...]:
+    """Returns totals that include every change up to project.revision.
+
+    Call it only in a transaction that has not changed the project's parcels.
+    """
+    entry = get_cache_entry(project.id)
+    with entry.lock:
+        if entry.revision < project.revision:
+            # Reading the latest revision first lets the requests that wait share this query.
+            revision = session.scalar(select(Project.revision).filter_by(id=project.id))
+            entry.rows = query_total_rows(session, project)
+            entry.revision = revision or 0
+        return entry.rows
+
+
+def query_total_rows(session: Session, project: Project) -> tuple[TotalRow, ...]:
     group_columns = (Parcel.assigned_team_id, Parcel.assignee_id, Parcel.status)
-    rows = session.execute(
+    result = session.connection().execute(
         select(*group_columns, func.count(), func.sum(Parcel.area_m2))
         .where(Parcel.project_id == project.id, Parcel.removed == false())
         .group_by(*group_columns)
     )
-    return [TotalRow(*row) for row in rows]
+    return tuple(map(TotalRow._make, result.all()))
 
 
 def summarize_rows(rows: Iterable[TotalRow]) -> Progress:

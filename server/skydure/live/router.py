@@ -21,7 +21,7 @@ router = APIRouter()
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 PING_INTERVAL_SECONDS = 20
 # Each signal makes a client refetch, so a busy project is reported at a limited rate.
-MIN_SEND_INTERVAL_SECONDS = 0.5
+SEND_INTERVAL_SECONDS = 0.5
 # A close code is this value plus the HTTP status: 4401 or 4403.
 APPLICATION_CLOSE_CODE_BASE = 4000
 
@@ -90,4 +90,5 @@ async def forward_signals(websocket: WebSocket, access_token: str) -> None:
                 await websocket.send_text(
                     signal.model_dump_json(by_alias=True, exclude={"team_id"})
                 )
-            await asyncio.sleep(MIN_SEND_INTERVAL_SECONDS)
+            # All sockets wake together, so that their dashboards share one totals query.
+            await asyncio.sleep(SEND_INTERVAL_SECONDS - time.time() % SEND_INTERVAL_SECONDS)
