@@ -6,7 +6,7 @@ export const projects: Catalog<typeof source> = {
     title: 'Projects',
     newProject: 'New project',
     projectCount: 'Projects',
-    openParcelCount: 'Parcels left',
+    openParcelCount: 'Left in all',
     pendingCount: 'Pending sync',
     completedParcelCount: 'Parcels done',
     noParcels: 'No parcels yet',

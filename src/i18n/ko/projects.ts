@@ -3,7 +3,7 @@ export const projects = {
     title: '방제 사업',
     newProject: '새 사업',
     projectCount: '사업',
-    openParcelCount: '남은 필지',
+    openParcelCount: '전체 남은 필지',
     pendingCount: '동기화 대기',
     completedParcelCount: '완료 필지',
     noParcels: '등록된 필지가 없습니다',

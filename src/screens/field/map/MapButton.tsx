@@ -38,7 +38,13 @@ export function MapButton(props: MapButtonProps): ReactElement {
         <Icon name={props.icon} size={label ? 20 : 24} color={props.iconColor ?? colors[color]} />
       )}
       {label ? (
-        <Text variant="bodyStrong" color={color} numberOfLines={1} style={styles.shrink}>
+        <Text
+          variant="bodyStrong"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.shrink}
+        >
           {label}
         </Text>
       ) : null}
