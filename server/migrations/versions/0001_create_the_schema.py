@@ -400,7 +400,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_parcels_totals",
         "parcels",
-        ["project_id", "removed", "assigned_team_id", "assignee_id", "status", "area_m2"],
+        ["project_id", "removed", "assignee_id", "assigned_team_id", "status", "area_m2"],
         unique=False,
     )
     op.create_table(

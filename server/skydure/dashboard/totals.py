@@ -1,4 +1,4 @@
-"""Parcel counts and areas, grouped by work team, assignee and status."""
+"""Parcel counts and areas, grouped by assignee, work team and status."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass, field
@@ -20,8 +20,8 @@ MAX_CACHED_PROJECT_COUNT = 512
 
 
 class TotalRow(NamedTuple):
-    assigned_team_id: int | None
     assignee_id: int | None
+    assigned_team_id: int | None
     status: ParcelStatus
     parcel_count: int
     area_m2: Decimal
@@ -55,7 +55,7 @@ def load_total_rows(session: Session, project: Project) -> tuple[TotalRow, ...]:
 
 
 def query_total_rows(session: Session, project: Project) -> tuple[TotalRow, ...]:
-    group_columns = (Parcel.assigned_team_id, Parcel.assignee_id, Parcel.status)
+    group_columns = (Parcel.assignee_id, Parcel.assigned_team_id, Parcel.status)
     result = session.connection().execute(
         select(*group_columns, func.count(), func.sum(Parcel.area_m2))
         .where(Parcel.project_id == project.id, Parcel.removed == false())

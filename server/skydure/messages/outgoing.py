@@ -2,7 +2,18 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, and_, case, func, insert, literal, select, update
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Insert,
+    and_,
+    bindparam,
+    case,
+    func,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from skydure.clock import get_current_time
@@ -48,9 +59,7 @@ def update_messages(session: Session, *conditions: ColumnElement[bool], **values
     return session.connection().execute(statement).rowcount
 
 
-def create_messages(session: Session, *, project: Project, condition: ColumnElement[bool]) -> None:
-    """Creates a message for each StatusEvent that matches condition and has an enabled template."""
-    now = get_current_time()
+def build_message_insert() -> Insert:
     has_phone = Parcel.owner_phone.is_not(None)
     values = {
         "project_id": StatusEvent.project_id,
@@ -61,21 +70,40 @@ def create_messages(session: Session, *, project: Project, condition: ColumnElem
         "template_body": MessageTemplate.body,
         "state": case((has_phone, MessageState.QUEUED.value), else_=MessageState.FAILED.value),
         "error": case((~has_phone, FailureReason.INVALID_NUMBER.value)),
-        "created_at": literal(now, UtcDateTime),
-        "queued_at": literal(now, UtcDateTime),
-        "send_after": literal(now + get_message_settings().send_delay, UtcDateTime),
+        "created_at": bindparam("creation_time", type_=UtcDateTime),
+        "queued_at": bindparam("queue_time", type_=UtcDateTime),
+        "send_after": bindparam("due_time", type_=UtcDateTime),
     }
+    project_id = bindparam("event_project_id", type_=BigInteger)
     rows = (
         select(*values.values())
         .join_from(StatusEvent, Parcel)
         .join(MessageTemplate, MessageTemplate.status == StatusEvent.to_status)
-        .where(MessageTemplate.project_id == project.id, MessageTemplate.enabled)
-        .where(condition, StatusEvent.notifies)
+        .where(MessageTemplate.project_id == project_id, MessageTemplate.enabled)
+        .where(StatusEvent.project_id == project_id, StatusEvent.notifies)
+        .where(StatusEvent.sequence > bindparam("after_sequence"))
         .order_by(StatusEvent.sequence)
         # The new events are few, so the join must start from them and not from the parcels.
         .prefix_with("STRAIGHT_JOIN")
     )
-    if session.connection().execute(insert(OutgoingMessage).from_select([*values], rows)).rowcount:
+    return insert(OutgoingMessage).from_select([*values], rows)
+
+
+# Built once: building takes longer than executing, and a sync holds the project's lock meanwhile.
+INSERT_MESSAGES = build_message_insert()
+
+
+def create_messages(session: Session, *, project: Project, after_sequence: int) -> None:
+    """Creates a message for each later event of project that has an enabled template."""
+    now = get_current_time()
+    parameters = {
+        "event_project_id": project.id,
+        "after_sequence": after_sequence,
+        "creation_time": now,
+        "queue_time": now,
+        "due_time": now + get_message_settings().send_delay,
+    }
+    if session.connection().execute(INSERT_MESSAGES, parameters).rowcount:
         publish_message_change(session, project)
 
 

@@ -21,10 +21,7 @@ from skydure.parcels.cursor import (
 )
 from skydure.parcels.models import REVISION_INDEX_NAME, FormerAssignment, Parcel
 from skydure.parcels.scope import build_parcel_scope, build_visible_condition, list_holder_ids
-from skydure.parcels.serialization import (
-    JsonObject,
-    load_parcels,
-)
+from skydure.parcels.serialization import JsonObject, load_parcels
 from skydure.projects.access import get_project
 from skydure.projects.models import Project
 

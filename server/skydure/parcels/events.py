@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import fields
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, func, insert, literal, select
+from sqlalchemy import ColumnElement, bindparam, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from skydure.messages.outgoing import create_messages
@@ -16,6 +16,15 @@ from skydure.projects.models import Project
 
 EVENT_FIELD_NAMES = [field.name for field in fields(Event)]
 
+# Built once, because a sync executes them while it holds the project's lock.
+INSERT_EVENT = insert(StatusEvent)
+SELECT_LAST_SEQUENCE = select(func.max(StatusEvent.sequence))
+SELECT_HISTORIES = (
+    select(*(getattr(StatusEvent, name) for name in EVENT_FIELD_NAMES))
+    .where(StatusEvent.parcel_id.in_(bindparam("parcel_ids")))
+    .order_by(StatusEvent.sequence)
+)
+
 
 def record_events(session: Session, *, project: Project, events: Sequence[Event]) -> None:
     """Inserts events, and a message for each one that notifies.
@@ -25,12 +34,15 @@ def record_events(session: Session, *, project: Project, events: Sequence[Event]
     if not events:
         return
     names = [*EVENT_FIELD_NAMES, "occurred_at"]
-    is_new = build_new_event_condition(session, project)
+    last_sequence = get_last_sequence(session)
     session.connection().execute(
-        insert(StatusEvent).values(project_id=project.id),
-        [{name: getattr(event, name) for name in names} for event in events],
+        INSERT_EVENT,
+        [
+            {"project_id": project.id} | {name: getattr(event, name) for name in names}
+            for event in events
+        ],
     )
-    create_messages(session, project=project, condition=is_new)
+    create_messages(session, project=project, after_sequence=last_sequence)
 
 
 def record_bulk_events(
@@ -57,30 +69,25 @@ def record_bulk_events(
         **dict.fromkeys(["at", "synced_at", "occurred_at"], at),
     }
     constants = [literal(value, getattr(StatusEvent, name).type) for name, value in values.items()]
-    is_new = build_new_event_condition(session, project)
+    last_sequence = get_last_sequence(session)
     result = session.connection().execute(
-        insert(StatusEvent).from_select(
+        INSERT_EVENT.from_select(
             ["parcel_id", "from_status", *values],
             select(Parcel.id, Parcel.status, *constants).where(condition),
         )
     )
-    create_messages(session, project=project, condition=is_new)
+    create_messages(session, project=project, after_sequence=last_sequence)
     return result.rowcount
 
 
-def build_new_event_condition(session: Session, project: Project) -> ColumnElement[bool]:
-    """Matches the events that the holder of the project's lock inserts from now on."""
-    last_sequence = session.scalar(select(func.max(StatusEvent.sequence))) or 0
-    return and_(StatusEvent.sequence > last_sequence, StatusEvent.project_id == project.id)
+def get_last_sequence(session: Session) -> int:
+    """Every event that the caller inserts from now on has a higher sequence."""
+    return session.connection().scalar(SELECT_LAST_SEQUENCE) or 0
 
 
 def load_histories(session: Session, parcel_ids: Collection[int]) -> defaultdict[int, list[Event]]:
     """Returns each parcel's events in server order."""
-    rows = session.connection().execute(
-        select(*(getattr(StatusEvent, name) for name in EVENT_FIELD_NAMES))
-        .where(StatusEvent.parcel_id.in_(parcel_ids))
-        .order_by(StatusEvent.sequence)
-    )
+    rows = session.connection().execute(SELECT_HISTORIES, {"parcel_ids": list(parcel_ids)})
     histories: defaultdict[int, list[Event]] = defaultdict(list)
     for row in rows.all():
         event = Event(*row)

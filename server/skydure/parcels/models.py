@@ -25,10 +25,10 @@ class Parcel(Base):
     __table_args__ = (
         UniqueConstraint("project_id", "parcel_no"),
         Index(REVISION_INDEX_NAME, "project_id", "revision"),
-        # Covers the totals query of the project list and the dashboard.
+        # Covers the totals query of the project list and the dashboard, and an operator's scope.
         Index(
             "ix_parcels_totals",
-            *("project_id", "removed", "assigned_team_id", "assignee_id", "status", "area_m2"),
+            *("project_id", "removed", "assignee_id", "assigned_team_id", "status", "area_m2"),
         ),
         TABLE_OPTIONS,
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import insert, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from skydure.auth.permissions import Caller
@@ -11,16 +11,22 @@ from skydure.database import begin_snapshot
 from skydure.parcels.events import load_histories
 from skydure.parcels.models import Parcel
 from skydure.parcels.scope import build_visible_condition
-from skydure.parcels.serialization import (
-    JsonObject,
-    load_parcels,
-)
+from skydure.parcels.serialization import JsonObject, load_parcels
 from skydure.projects.access import lock_projects
 from skydure.sync.authorization import select_writable_ids
 from skydure.sync.models import ProcessedItem
 from skydure.sync.outcomes import ItemReason, Outcome, build_rejection
 from skydure.sync.project_writer import ProjectWriter
 from skydure.sync.schemas import MalformedItem, QueueItem
+
+# Built once, because they run while the projects are locked.
+SELECT_PARCELS = select(Parcel).where(
+    Parcel.id.in_(bindparam("parcel_ids")), Parcel.project_id.in_(bindparam("project_ids"))
+)
+SELECT_OUTCOMES = select(
+    ProcessedItem.id, ProcessedItem.result, ProcessedItem.reason, ProcessedItem.message_already_sent
+).where(ProcessedItem.member_id == bindparam("member_id"), ProcessedItem.id.in_(bindparam("ids")))
+INSERT_OUTCOME = insert(ProcessedItem)
 
 
 def sync_items(
@@ -46,18 +52,20 @@ def collect_parcel_ids(items: Sequence[QueueItem]) -> set[int]:
 
 def apply_items(session: Session, caller: Caller, items: Sequence[QueueItem]) -> dict[str, Outcome]:
     """Returns the outcomes by item id."""
-    is_named = (Parcel.id.in_(collect_parcel_ids(items)), Parcel.team_id == caller.team_id)
-    project_ids = set(session.scalars(select(Parcel.project_id).where(*is_named)))
-    writable_ids = select_writable_ids(session, caller=caller, parcel_ids=collect_parcel_ids(items))
+    parcel_ids = list(collect_parcel_ids(items))
+    project_ids = set(
+        session.scalars(
+            select(Parcel.project_id).where(
+                Parcel.id.in_(parcel_ids), Parcel.team_id == caller.team_id
+            )
+        )
+    )
+    writable_ids = select_writable_ids(session, caller=caller, parcel_ids=parcel_ids)
     projects = lock_projects(session, team_id=caller.team_id, project_ids=project_ids)
     # Read under the locks, so that the second of two identical requests sees the first.
     outcomes = load_outcomes(session, caller, items)
-    parcels = {
-        parcel.id: parcel
-        for parcel in session.scalars(
-            select(Parcel).where(*is_named, Parcel.project_id.in_(project_ids))
-        )
-    }
+    parameters = {"parcel_ids": parcel_ids, "project_ids": [project.id for project in projects]}
+    parcels = {parcel.id: parcel for parcel in session.scalars(SELECT_PARCELS, parameters)}
     histories = load_histories(session, parcels)
     writers = {
         project.id: ProjectWriter(session, caller, project, histories, get_current_time())
@@ -76,25 +84,20 @@ def apply_items(session: Session, caller: Caller, items: Sequence[QueueItem]) ->
             if parcel.id in writable_ids
             else build_rejection(ItemReason.NOT_ASSIGNED)
         )
-        processed_rows.append({"id": item.id, "parcel_id": parcel.id, **outcome._asdict()})
+        key = {"member_id": caller.member_id, "id": item.id, "parcel_id": parcel.id}
+        processed_rows.append(key | outcome._asdict())
     for writer in writers.values():
         writer.flush_events()
     if processed_rows:
-        session.connection().execute(
-            insert(ProcessedItem).values(member_id=caller.member_id), processed_rows
-        )
+        session.connection().execute(INSERT_OUTCOME, processed_rows)
     return outcomes
 
 
 def load_outcomes(
     session: Session, caller: Caller, items: Sequence[QueueItem]
 ) -> dict[str, Outcome]:
-    rows = session.scalars(
-        select(ProcessedItem).where(
-            ProcessedItem.member_id == caller.member_id,
-            ProcessedItem.id.in_([item.id for item in items]),
-        )
-    )
+    parameters = {"member_id": caller.member_id, "ids": [item.id for item in items]}
+    rows = session.connection().execute(SELECT_OUTCOMES, parameters)
     return {row.id: Outcome(row.result, row.reason, row.message_already_sent) for row in rows}
 
 
