@@ -237,21 +237,24 @@ test.each([
   ['admin', 1000],
   ['operator', 5000],
 ] as const)(
-  "a burst of signals pulls an %s's open project at once and after %i ms",
+  "a burst of signals pulls an %s's open project after the jitter and again %i ms later",
   async (role, intervalMs) => {
     const server = createFieldServer();
     const phone = await TestPhone.start(server, { ...OPERATOR, role });
     const { http, webSocket } = phone.adapters;
     http.requests.length = 0;
+    const random = jest.spyOn(Math, 'random').mockReturnValue(0);
 
     for (const note of ['1', '2', '3']) {
       server.updateParcel('1', { note });
       webSocket.getLatestConnection().receiveFrame({ type: 'parcels', projectId: '100' });
-      await flushPromises();
+      await jest.advanceTimersByTimeAsync(0);
     }
     await jest.advanceTimersByTimeAsync(intervalMs - 1);
     expect(phone.parcels.getParcel('1')?.note).toBe('1');
-    await jest.advanceTimersByTimeAsync(1);
+    // A timer of 0 ms that another timer starts fires in the next millisecond.
+    await jest.advanceTimersByTimeAsync(2);
+    random.mockRestore();
 
     expect(phone.parcels.getParcel('1')?.note).toBe('3');
     expect(http.getRequests(PULL_ROUTE)).toHaveLength(2);

@@ -1,10 +1,12 @@
 import type { Role } from '../../types/session';
 
-/** The shortest time between two requests that live signals prompt. The first one is immediate. */
+/** The shortest time between two requests that live signals prompt. */
 type RefreshIntervals = {
   openProjectMs: number;
   projectListMs: number;
   otherProjectMs: number;
+  /** Keeps the phones that received the same signal from requesting at the same moment. */
+  maxJitterMs: number;
 };
 
 /**
@@ -13,6 +15,6 @@ type RefreshIntervals = {
  */
 export function getRefreshIntervals(role: Role | null): RefreshIntervals {
   return role === 'operator'
-    ? { openProjectMs: 5000, projectListMs: 15_000, otherProjectMs: 30_000 }
-    : { openProjectMs: 1000, projectListMs: 3000, otherProjectMs: 30_000 };
+    ? { openProjectMs: 5000, projectListMs: 15_000, otherProjectMs: 30_000, maxJitterMs: 3000 }
+    : { openProjectMs: 1000, projectListMs: 3000, otherProjectMs: 30_000, maxJitterMs: 0 };
 }

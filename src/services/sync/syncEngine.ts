@@ -21,7 +21,7 @@ export function createSyncEngine(options: MemberDataOptions): SyncEngine {
   const data = new MemberData(options);
   const { adapters, queue, statusStore } = data;
   const intervals = getRefreshIntervals(data.member.role);
-  const throttle = createThrottle();
+  const throttle = createThrottle(intervals.maxJitterMs);
   const scheduler = createScheduler({
     onBusy: () => statusStore.setState({ isSyncing: true }),
     onTaskError: handleError,

@@ -1,12 +1,13 @@
 type Throttle = {
-  /** Runs `callback` now, or at the end of the interval that an earlier call with `key` began. */
+  /** Runs `callback` after the jitter, or once the interval of an earlier call with `key` ends. */
   run(key: string, intervalMs: number, callback: () => void): void;
   cancelAll(): void;
 };
 
 type Interval = { timer: ReturnType<typeof setTimeout>; isCallPending: boolean };
 
-export function createThrottle(): Throttle {
+/** Each run waits a random time of up to `maxJitterMs`. */
+export function createThrottle(maxJitterMs: number): Throttle {
   const intervalsByKey = new Map<string, Interval>();
   let isCancelled = false;
 
@@ -15,6 +16,11 @@ export function createThrottle(): Throttle {
     if (currentInterval) currentInterval.isCallPending = true;
     if (currentInterval || isCancelled) return;
 
+    const timer = setTimeout(startInterval, Math.random() * maxJitterMs, key, intervalMs, callback);
+    intervalsByKey.set(key, { timer, isCallPending: false });
+  }
+
+  function startInterval(key: string, intervalMs: number, callback: () => void): void {
     const timer = setTimeout(() => {
       intervalsByKey.delete(key);
       if (interval.isCallPending) run(key, intervalMs, callback);
