@@ -37,6 +37,14 @@ it('groups parcels by status with counts and area', async () => {
   expect(listRowIds()).toEqual(['3', '1', '2']);
 });
 
+it('renders no rows while its screen has no height', async () => {
+  await renderList(createFieldServer(2));
+
+  fireEvent(screen.getByRole('searchbox'), 'layout', { nativeEvent: { layout: { height: 0 } } });
+
+  expect(listRowIds()).toEqual([]);
+});
+
 it('searches, and offers to clear a search without results', async () => {
   const server = createFieldServer(2);
   server.updateParcel('2', { ownerName: '정만수' });

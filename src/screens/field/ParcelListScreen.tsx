@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,8 @@ export function ParcelListScreen({ route }: ProjectTabScreenProps<'List'>): Reac
   const styles = useStyles(makeStyles);
   const { parcels, selection, query, setQuery, listProps } = useParcelListScreen(projectId);
   const { parcelId } = selection;
+  // In a hidden screen every row measures 0, so the list would render all of them to fill its window.
+  const [isHidden, setIsHidden] = useState(false);
 
   const sheet = parcelId !== null && (
     <ParcelSheet
@@ -28,7 +30,11 @@ export function ParcelListScreen({ route }: ProjectTabScreenProps<'List'>): Reac
 
   return (
     <FieldScreen parcels={parcels} sheet={sheet}>
-      <View aria-hidden={parcelId !== null} style={styles.fill}>
+      <View
+        aria-hidden={parcelId !== null}
+        style={styles.fill}
+        onLayout={(event) => setIsHidden(event.nativeEvent.layout.height === 0)}
+      >
         <View style={styles.search}>
           <SearchField
             value={query}
@@ -36,7 +42,7 @@ export function ParcelListScreen({ route }: ProjectTabScreenProps<'List'>): Reac
             placeholder={t('list.searchPlaceholder')}
           />
         </View>
-        <ParcelList {...listProps} />
+        {!isHidden && <ParcelList {...listProps} />}
       </View>
     </FieldScreen>
   );
