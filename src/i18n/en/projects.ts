@@ -6,7 +6,7 @@ export const projects: Catalog<typeof source> = {
     title: 'Projects',
     newProject: 'New project',
     projectCount: 'Projects',
-    openParcelCount: 'Left in all',
+    openParcelCount: 'Parcels left',
     pendingCount: 'Pending sync',
     completedParcelCount: 'Parcels done',
     noParcels: 'No parcels yet',

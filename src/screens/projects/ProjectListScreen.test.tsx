@@ -26,7 +26,7 @@ it("shows a project's season, progress by area and stored state", async () => {
   expect(getCard().getByText('16.6%')).toBeOnTheScreen();
   expect(getCard().getByText('303 / 1,815 pyeong')).toBeOnTheScreen();
   expect(getCard().getByText('On device')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Left in all 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Parcels left 2')).toBeOnTheScreen();
 });
 
 it('opens offline after a restart, with pending changes in the progress', async () => {
